@@ -1,0 +1,58 @@
+import type { SqlConnection } from '@/types/sql';
+import { createSerialQueue } from '@/utils/async';
+import { createEventEmitter } from '@/utils/event-emitter';
+
+import { migrateDatabase } from './migrations';
+import { runInTransaction } from './transaction';
+
+type DatabaseTask<Result> = (sql: SqlConnection) => Promise<Result>;
+
+export type Database = ReturnType<typeof createDatabase>;
+
+/**
+ * One connection behind one queue, because a transaction would absorb any statement that overlaps
+ * it. A task must use its `sql` parameter: awaiting the database from inside a task deadlocks.
+ */
+export function createDatabase(openConnection: () => Promise<SqlConnection>) {
+  const enqueueTask = createSerialQueue();
+  const changeEvents = createEventEmitter();
+  let connection: SqlConnection | null = null;
+  let isMigrated = false;
+
+  // A failure leaves the state unchanged, so the next task retries.
+  async function getConnection(): Promise<SqlConnection> {
+    connection ??= await openConnection();
+    if (!isMigrated) {
+      await connection.executeScript('PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000');
+      await migrateDatabase(connection);
+      await connection.executeScript('PRAGMA journal_mode = WAL');
+      isMigrated = true;
+    }
+    return connection;
+  }
+
+  /** Runs `task` outside a transaction. */
+  function read<Result>(task: DatabaseTask<Result>): Promise<Result> {
+    return enqueueTask(async () => task(await getConnection()));
+  }
+
+  /** Runs `task` in one transaction without a change event, for data that no list shows. */
+  function writeSilently<Result>(task: DatabaseTask<Result>): Promise<Result> {
+    return read((sql) => runInTransaction(sql, () => task(sql)));
+  }
+
+  /** Runs `task` in one transaction, then emits a change event. */
+  async function write<Result>(task: DatabaseTask<Result>): Promise<Result> {
+    const result = await writeSilently(task);
+    changeEvents.emit();
+    return result;
+  }
+
+  return {
+    read,
+    write,
+    writeSilently,
+    emitChange: changeEvents.emit,
+    subscribeToChanges: changeEvents.subscribe,
+  };
+}

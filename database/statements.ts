@@ -1,0 +1,93 @@
+import type { SqlConnection, SqlValue } from '@/types/sql';
+import { splitIntoChunks } from '@/utils/collections';
+
+const BATCH_ROW_COUNT = 500;
+
+/** The values of a JSON array parameter. A list of any length binds as one variable. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';
+
+export async function getFirst<Row>(
+  sql: SqlConnection,
+  statement: string,
+  parameters?: SqlValue[],
+): Promise<Row | null> {
+  const [row] = await sql.getAll<Row>(statement, parameters);
+  return row ?? null;
+}
+
+/** Returns the first column of every row. */
+export async function getColumn<Value extends SqlValue>(
+  sql: SqlConnection,
+  statement: string,
+  parameters?: SqlValue[],
+): Promise<Value[]> {
+  const rows = await sql.getAll<Record<string, Value>>(statement, parameters);
+  return rows.flatMap((row) => Object.values(row));
+}
+
+/** Returns the single value of a statement that always yields one row, such as an aggregate. */
+export async function getValue<Value extends SqlValue>(
+  sql: SqlConnection,
+  statement: string,
+  parameters?: SqlValue[],
+): Promise<Value> {
+  const [value] = await getColumn<Value>(sql, statement, parameters);
+  if (value === undefined) throw new Error(`Expected one row, got none from: ${statement}`);
+  return value;
+}
+
+/**
+ * Runs `statement` with `rows` available as the table `batch`. Rows travel as JSON, because one
+ * native call per row is what makes bulk writes slow on a phone. Booleans arrive as 0 and 1.
+ */
+export async function runBatch<Row>(
+  sql: SqlConnection,
+  columns: readonly (keyof Row & string)[],
+  rows: readonly Row[],
+  statement: string,
+): Promise<void> {
+  const selectList = columns.map((column, index) => `value ->> ${index} AS ${column}`).join(', ');
+  for (const chunk of splitIntoChunks(rows, BATCH_ROW_COUNT)) {
+    const values = chunk.map((row) => columns.map((column) => row[column]));
+    await sql.run(`WITH batch AS (SELECT ${selectList} FROM json_each(?)) ${statement}`, [
+      JSON.stringify(values),
+    ]);
+  }
+}
+
+export function insertRows<Row>(
+  sql: SqlConnection,
+  table: string,
+  columns: readonly (keyof Row & string)[],
+  rows: readonly Row[],
+): Promise<void> {
+  const statement = `INSERT INTO ${table} (${columns.join(', ')}) SELECT * FROM batch`;
+  return runBatch(sql, columns, rows, statement);
+}
+
+/** Writes `columns` of each row to the row of `table` that has the same `id`. */
+export function updateRows<Row extends { id: string }>(
+  sql: SqlConnection,
+  table: string,
+  columns: readonly (keyof Row & string)[],
+  rows: readonly Row[],
+): Promise<void> {
+  const assignments = columns.map((column) => `${column} = batch.${column}`).join(', ');
+  const statement = `UPDATE ${table} SET ${assignments} FROM batch WHERE ${table}.id = batch.id`;
+  return runBatch(sql, ['id', ...columns], rows, statement);
+}
+
+/** Parses a statement whose rows are one JSON value each, which is faster than reading columns. */
+export async function getJsonRows<Row>(
+  sql: SqlConnection,
+  statement: string,
+  parameters?: SqlValue[],
+): Promise<Row[]> {
+  const rows = await getColumn<string>(sql, statement, parameters);
+  return rows.map((row) => JSON.parse(row) as Row);
+}
+
+/** Builds the `json_object` arguments that copy `columns` of `table` under their own names. */
+export function listJsonFields(table: string, columns: readonly string[]): string {
+  return columns.map((column) => `'${column}', ${table}.${column}`).join(', ');
+}

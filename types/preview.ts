@@ -1,0 +1,1 @@
+export type PreviewState = 'pending' | 'ready' | 'failed';

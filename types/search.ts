@@ -1,0 +1,38 @@
+import type { ItemStatus, ItemSummary } from './item';
+
+export interface SearchQuery {
+  text: string;
+  status?: ItemStatus;
+  /** Null selects items without a bucket; undefined selects all items. */
+  bucketId?: string | null;
+}
+
+/** Where the query's words were found, in ranking order. `mixed` spans metadata and article. */
+export type SearchTier = 'title' | 'metadata' | 'article' | 'mixed';
+
+export interface SearchCursor {
+  tier: SearchTier;
+  rowId: number;
+}
+
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export interface MarkedText {
+  text: string;
+  ranges: TextRange[];
+}
+
+export interface SearchResult {
+  item: ItemSummary;
+  isArticleMatch: boolean;
+  titleRanges: TextRange[];
+  snippet: MarkedText | null;
+}
+
+export interface SearchPage {
+  results: SearchResult[];
+  nextCursor: SearchCursor | null;
+}

@@ -1,0 +1,8 @@
+export interface Tag {
+  id: string;
+  name: string;
+}
+
+export interface TagSummary extends Tag {
+  activeCount: number;
+}

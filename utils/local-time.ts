@@ -1,0 +1,23 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+
+/** Returns the `yyyy-MM-dd` date of `instant` in the device's time zone. */
+export function getLocalDate(instant: Date): string {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** A nonexistent `time` moves forward and a repeated one uses the first, as `Date` specifies. */
+export function getLocalInstant(localDate: string, time: string): Date {
+  const [year = 0, month = 1, day = 1] = localDate.split('-').map(Number);
+  return new Date(year, month - 1, day, 0, getMinuteOfDay(time));
+}
+
+export function addCalendarDays(localDate: string, dayCount: number): string {
+  // Noon exists on every date, whereas midnight is skipped in some time zones.
+  return getLocalDate(addDays(getLocalInstant(localDate, '12:00'), dayCount));
+}
+
+/** Converts an `HH:mm` time to minutes after midnight. */
+export function getMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
