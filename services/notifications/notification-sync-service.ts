@@ -1,0 +1,77 @@
+import { min } from 'date-fns/min';
+
+import {
+  getCustomReminders,
+  getElapsedReminderIds,
+  getNextTimerDueAt,
+} from '@/database/reminder-repository';
+import type { SqlConnection } from '@/types/sql';
+import { coalesceCalls } from '@/utils/async';
+import type { Unsubscribe } from '@/utils/event-emitter';
+import { addCalendarDays, getLocalDate, getLocalInstant } from '@/utils/local-time';
+
+import { applyElapsedEvents, type CurrentSchedule } from '../reminders/apply-elapsed-events';
+import { loadReminderState } from '../reminders/load-reminder-state';
+import { applyQuietHours } from '../reminders/quiet-hours';
+import { listRunSlots } from '../reminders/run-slots';
+import type { ServiceContext } from '../service-context';
+import { createNotificationWriter } from './notification-writer';
+import { getPlanningHorizon, planNotifications } from './plan-notifications';
+
+export type NotificationSyncService = ReturnType<typeof createNotificationSyncService>;
+
+export function createNotificationSyncService(context: ServiceContext) {
+  const { database, clock, notifier, logError } = context;
+  const writer = createNotificationWriter(context);
+  let cancelTimer: Unsubscribe | null = null;
+
+  async function loadPlan(sql: SqlConnection) {
+    const schedule = await applyElapsedEvents(sql, clock);
+    const horizon = getPlanningHorizon(schedule.now);
+    const state = await loadReminderState(sql, schedule, horizon, 'projection');
+    const reminders = await getCustomReminders(sql, notifier.pendingLimit + 1);
+    return {
+      hasChanges: schedule.hasChanges,
+      notifications: planNotifications(state, reminders, schedule.now, notifier.pendingLimit),
+      elapsedItemIds: new Set(await getElapsedReminderIds(sql)),
+      nextEventTime: await getNextEventTime(sql, schedule),
+    };
+  }
+
+  /** Processes elapsed events and schedules ahead. Never rejects: the next call repairs. */
+  const syncNotifications = coalesceCalls(async () => {
+    // Local times would be computed in the previous zone until the app has reloaded.
+    if (clock.isTimeZoneStale()) return;
+    try {
+      const plan = await database.writeSilently(loadPlan);
+      if (plan.hasChanges) database.emitChange();
+      cancelTimer?.();
+      cancelTimer = clock.setTimer(plan.nextEventTime, database.emitChange);
+      await writer.writePlan(plan.notifications, plan.elapsedItemIds);
+    } catch (error) {
+      logError(error);
+    }
+  });
+
+  /** As `syncNotifications`, but also replaces unchanged entries, such as inexact alarms. */
+  function rebuildNotifications(): Promise<void> {
+    writer.clearCache();
+    return syncNotifications();
+  }
+
+  return { syncNotifications, rebuildNotifications };
+}
+
+/** Returns when the open app must next refresh. At midnight the relative dates change. */
+async function getNextEventTime(sql: SqlConnection, schedule: CurrentSchedule): Promise<Date> {
+  const { now, settings } = schedule;
+  const midnight = getLocalInstant(addCalendarDays(getLocalDate(now), 1), '00:00');
+  const timerDueAt = await getNextTimerDueAt(sql, now.toISOString());
+  const eventTimes = [
+    midnight,
+    applyQuietHours(now, settings),
+    ...listRunSlots(schedule, midnight).map((slot) => slot.runAt),
+    ...(timerDueAt ? [new Date(timerDueAt)] : []),
+  ];
+  return min(eventTimes.filter((time) => time > now));
+}
