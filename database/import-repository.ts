@@ -1,0 +1,82 @@
+import type { PreviewState } from '@/types/preview';
+import type { SqlConnection } from '@/types/sql';
+
+import { getColumn, getValue, JSON_LIST, runBatch } from './statements';
+
+interface RestoredPreview {
+  itemId: string;
+  state: PreviewState;
+  attempts: number;
+  isDeferred: boolean;
+  hasNoArticle: boolean;
+  siteName: string;
+  description: string;
+  imageUrl: string | null;
+  fetchedAt: string | null;
+}
+
+const PREVIEW_COLUMNS = [
+  'state',
+  'attempts',
+  'isDeferred',
+  'hasNoArticle',
+  'siteName',
+  'description',
+  'imageUrl',
+  'fetchedAt',
+] as const;
+
+/** The columns in which an import looks up values that the library already holds. */
+const STORED_VALUE_QUERIES = {
+  duplicateKey: 'SELECT duplicateKey FROM items WHERE deletedAt IS NULL AND duplicateKey',
+  itemId: 'SELECT id FROM items WHERE id',
+  articleItemId: 'SELECT itemId FROM readable_texts WHERE itemId',
+  readyPreviewItemId: `SELECT itemId FROM previews WHERE state = 'ready' AND itemId`,
+  highlightId: 'SELECT id FROM highlights WHERE id',
+  runId: 'SELECT id FROM digest_runs WHERE id',
+};
+
+/** Returns those of `values` that are stored. */
+export async function getStoredValues(
+  sql: SqlConnection,
+  kind: keyof typeof STORED_VALUE_QUERIES,
+  values: readonly string[],
+): Promise<Set<string>> {
+  const statement = `${STORED_VALUE_QUERIES[kind]} IN ${JSON_LIST}`;
+  return new Set(await getColumn<string>(sql, statement, [JSON.stringify(values)]));
+}
+
+export async function isLibraryEmpty(sql: SqlConnection): Promise<boolean> {
+  const statement = 'SELECT NOT EXISTS (SELECT 1 FROM items WHERE deletedAt IS NULL)';
+  return (await getValue<number>(sql, statement)) === 1;
+}
+
+export function deferPreviews(sql: SqlConnection, itemIds: readonly string[]): Promise<void> {
+  return sql.run(`UPDATE previews SET isDeferred = 1 WHERE itemId IN ${JSON_LIST}`, [
+    JSON.stringify(itemIds),
+  ]);
+}
+
+/** Setting `imageUrl` queues the image's download, by trigger. */
+export function restorePreviews(
+  sql: SqlConnection,
+  previews: readonly RestoredPreview[],
+): Promise<void> {
+  const assignments = PREVIEW_COLUMNS.map((column) => `${column} = batch.${column}`).join(', ');
+  return runBatch(
+    sql,
+    ['itemId', ...PREVIEW_COLUMNS],
+    previews,
+    `UPDATE previews SET ${assignments} FROM batch WHERE previews.itemId = batch.itemId`,
+  );
+}
+
+/** Deletes the runs that surfaced nothing: all of them, or those among `runIds`. */
+export function deleteEmptyRuns(sql: SqlConnection, runIds?: readonly string[]): Promise<void> {
+  return sql.run(
+    `DELETE FROM digest_runs
+     WHERE (?1 IS NULL OR id IN (SELECT value FROM json_each(?1)))
+       AND NOT EXISTS (SELECT 1 FROM digest_entries WHERE runId = digest_runs.id)`,
+    [runIds ? JSON.stringify(runIds) : null],
+  );
+}
