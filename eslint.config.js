@@ -78,6 +78,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These modules exist to defer evaluation, which an import cannot do.
+    files: ['services/*/lazy-parsers.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['services/**', 'database/**'],
     rules: {
       'no-restricted-imports': [

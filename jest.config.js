@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   '@exodus/bytes',
   'uuid',
   'linkedom',
+  'cssomnom',
   'htmlparser2',
   'css-select',
   'css-what',
@@ -36,6 +37,7 @@ function createProject({ watchPlugins, ...preset }, displayName, testMatch) {
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/support/setup-text-decoding.js'],
     clearMocks: true,
   };
 }

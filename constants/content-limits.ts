@@ -14,5 +14,5 @@ export const MAX_BYLINE_LENGTH = 200;
 
 /** Extraction blocks the JavaScript thread, so a larger page counts as not an article. */
 export const MAX_ELEMENT_COUNT = 50_000;
-export const MIN_ARTICLE_WORD_COUNT = 50;
+export const MIN_ARTICLE_WORD_COUNT = 40;
 export const MAX_LIST_DEPTH = 3;

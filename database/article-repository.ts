@@ -1,5 +1,5 @@
 import { MAX_IMAGES_PER_ARTICLE } from '@/constants/content-limits';
-import type { Article } from '@/types/article';
+import type { Article, DisplayedArticle } from '@/types/article';
 import type { SqlConnection } from '@/types/sql';
 import { removeDuplicates } from '@/utils/collections';
 
@@ -18,9 +18,6 @@ const ARTICLE_COLUMNS = [
   'text',
   'blocks',
 ] as const satisfies (keyof Article)[];
-
-/** An article without its plain text, which only search and export read. */
-export type DisplayedArticle = Omit<Article, 'text'>;
 
 /** Inserts or replaces `articles`, indexes them for search and queues their images. */
 export async function saveArticles(

@@ -55,6 +55,9 @@ export interface Article extends ArticleContent {
   readingBlockIndex: number;
 }
 
+/** An article without its plain text, which only search and export read. */
+export type DisplayedArticle = Omit<Article, 'text'>;
+
 /** A range of one block's text. `text` finds it again if the article is replaced. */
 export interface TextRange {
   blockIndex: number;

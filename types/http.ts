@@ -12,6 +12,13 @@ export interface HttpResponse {
 }
 
 export interface HttpClient {
-  /** Sends no cookies. Rejects after 8 s, on a non-2xx status, or above `maxByteCount`. */
+  /**
+   * Sends no cookies. Rejects after 8 s, on a non-2xx status, or with `ResponseTooLargeError` above
+   * `maxByteCount`.
+   */
   getBytes(url: string, options: HttpRequestOptions): Promise<HttpResponse>;
+}
+
+export class ResponseTooLargeError extends Error {
+  override name = 'ResponseTooLargeError';
 }

@@ -1,6 +1,58 @@
+import { getArticle, saveReadingPosition } from '@/database/article-repository';
+import { deleteHighlight, getHighlights, insertHighlight } from '@/database/highlight-repository';
+import { getStoredImages } from '@/database/image-repository';
+import { getContentStatus } from '@/database/preview-repository';
+import type { Highlight, TextRange } from '@/types/article';
+import type { UndoAction } from '@/types/item';
+
 import type { PreviewService } from '../previews/preview-service';
 import type { ServiceContext } from '../service-context';
+import { getReaderState, isFetchRequired, type ReaderState } from './reader-state';
 
-export function createReaderService(_context: ServiceContext, _previews: PreviewService) {
-  return {};
+export function createReaderService(context: ServiceContext, previews: PreviewService) {
+  const { database, clock, generateId } = context;
+
+  /** Returns null if the item no longer exists. */
+  async function getState(itemId: string, isOnline: boolean): Promise<ReaderState | null> {
+    const status = await database.read((sql) => getContentStatus(sql, itemId));
+    return status && getReaderState(status, isOnline, previews.getStorageError());
+  }
+
+  /** Moves the item to the front of the queue, and queues it again if its text is missing. */
+  async function requestArticle(itemId: string): Promise<void> {
+    const status = await database.read((sql) => getContentStatus(sql, itemId));
+    if (status && isFetchRequired(status)) await previews.retryPreview(itemId);
+    else await previews.requestPreview(itemId);
+  }
+
+  /** Highlighting the same range twice stores it once. */
+  function addHighlight(itemId: string, range: TextRange): Promise<void> {
+    return database.write(async (sql) => {
+      const isStored = (await getHighlights(sql, itemId)).some(
+        ({ blockIndex, startOffset, text }) =>
+          blockIndex === range.blockIndex &&
+          startOffset === range.startOffset &&
+          text === range.text,
+      );
+      const createdAt = clock.getNow().toISOString();
+      if (!isStored) await insertHighlight(sql, { ...range, id: generateId(), itemId, createdAt });
+    });
+  }
+
+  async function removeHighlight(highlight: Highlight): Promise<UndoAction> {
+    await database.write((sql) => deleteHighlight(sql, highlight.id));
+    return () => database.write((sql) => insertHighlight(sql, highlight));
+  }
+
+  return {
+    getState,
+    requestArticle,
+    addHighlight,
+    removeHighlight,
+    getArticle: (itemId: string) => database.read((sql) => getArticle(sql, itemId)),
+    getImages: (itemId: string) => database.read((sql) => getStoredImages(sql, itemId)),
+    getHighlights: (itemId: string) => database.read((sql) => getHighlights(sql, itemId)),
+    saveReadingPosition: (itemId: string, blockIndex: number) =>
+      database.writeSilently((sql) => saveReadingPosition(sql, itemId, blockIndex)),
+  };
 }

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/spacing';
+import { useHighlightActions, useHighlights } from '@/hooks/use-highlights';
+import type { Highlight } from '@/types/article';
+
+import { Quotation } from './Quotation';
+
+/** Renders nothing for an item without highlights. */
+export function HighlightList({ itemId }: { itemId: string }) {
+  const { data: highlights = [] } = useHighlights(itemId);
+  const { copyText, removeHighlight } = useHighlightActions();
+  if (highlights.length === 0) return null;
+
+  return (
+    <ListGroup label="Highlights">
+      {highlights.map((highlight) => (
+        <View key={highlight.id} style={styles.row}>
+          <Touchable
+            aria-label={highlight.text}
+            accessibilityHint="Shows this in Reading mode"
+            onPress={() => navigateToHighlight(highlight)}
+            style={styles.quotation}
+          >
+            <Quotation text={highlight.text} isHighlighted />
+          </Touchable>
+          <View style={styles.actions}>
+            <IconButton
+              icon="copy"
+              label="Copy highlight"
+              size={32}
+              color="onSurfaceVariant"
+              onPress={() => void copyText(highlight.text)}
+            />
+            <IconButton
+              icon="x"
+              label="Remove highlight"
+              size={32}
+              color="onSurfaceVariant"
+              onPress={() => void removeHighlight(highlight)}
+            />
+          </View>
+        </View>
+      ))}
+    </ListGroup>
+  );
+}
+
+function navigateToHighlight({ itemId, id }: Highlight): void {
+  router.push({ pathname: '/read/[id]', params: { id: itemId, highlightId: id } });
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  quotation: { flex: 1, minHeight: MIN_TOUCH_TARGET, paddingVertical: SPACING.md },
+  actions: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.sm },
+});
