@@ -13,3 +13,16 @@ export function navigateToItem(itemId: string): void {
 export function navigateToReader(itemId: string): void {
   router.push({ pathname: '/read/[id]', params: { id: itemId } });
 }
+
+/** Null leads to the items that have no bucket. */
+export function navigateToBucket(bucketId: string | null): void {
+  router.push(
+    bucketId === null ? '/no-bucket' : { pathname: '/bucket/[id]', params: { id: bucketId } },
+  );
+}
+
+/** Closes any screens above the tabs first, so that no second copy of the tabs is pushed. */
+export function navigateToTab(route: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(route);
+}

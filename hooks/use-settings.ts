@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { Settings } from '@/types/settings';
 
@@ -16,4 +17,18 @@ export function useUpdateSettings() {
 export function useDeviceState() {
   const { settings } = useServices();
   return useQuery({ queryKey: ['deviceState'], queryFn: settings.getDeviceState });
+}
+
+export function useIntroduction() {
+  const { settings, device } = useServices();
+  const hasSeenIntroduction = useDeviceState().data?.hasSeenIntroduction ?? true;
+  // Also kept in memory, so that a failing write cannot trap the user in the introduction.
+  const [isDismissed, setIsDismissed] = useState(false);
+  return {
+    isVisible: !hasSeenIntroduction && !isDismissed,
+    dismiss: () => {
+      setIsDismissed(true);
+      settings.markIntroductionSeen().catch(device.logError);
+    },
+  };
 }

@@ -2,6 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+import { getLocalInstant } from './local-time';
+
 const DAYS_PER_WEEK = 7;
 const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -22,6 +24,11 @@ export function createDateLabels(today: Date, uses24HourClock: boolean) {
     return format(date, uses24HourClock ? 'HH:mm' : 'h:mm a');
   }
 
+  /** Formats an `HH:mm` setting, on a date that no daylight saving change affects. */
+  function formatTimeOfDay(time: string): string {
+    return formatTime(getLocalInstant('2001-01-01', time));
+  }
+
   /** "8 Jan", with the year if it is not this one. */
   function formatDate(date: Date): string {
     return format(date, date.getFullYear() === today.getFullYear() ? 'd MMM' : 'd MMM yyyy');
@@ -33,10 +40,16 @@ export function createDateLabels(today: Date, uses24HourClock: boolean) {
     return NEARBY_DAY_NAMES[getDayOffset(date)] ?? dayName;
   }
 
-  /** "Tomorrow 09:00", "Fri 18:00" or "Tue 19 Jan, 09:00". */
+  /** "Wed 09:00" or "Tue 19 Jan, 09:00". */
+  function formatDateTime(date: Date): string {
+    const day = isWithinWeek(date) ? '' : ` ${formatDate(date)},`;
+    return `${format(date, 'EEE')}${day} ${formatTime(date)}`;
+  }
+
+  /** As `formatDateTime`, but "Tomorrow 09:00" for the days around today. */
   function formatDayAndTime(date: Date): string {
-    if (isWithinWeek(date)) return `${formatDay(date)} ${formatTime(date)}`;
-    return `${format(date, 'EEE')} ${formatDate(date)}, ${formatTime(date)}`;
+    const dayName = NEARBY_DAY_NAMES[getDayOffset(date)];
+    return dayName ? `${dayName} ${formatTime(date)}` : formatDateTime(date);
   }
 
   /** For use inside a sentence: "tomorrow at 09:00" or "on Friday at 18:00". */
@@ -56,6 +69,9 @@ export function createDateLabels(today: Date, uses24HourClock: boolean) {
 
   return {
     today,
+    uses24HourClock,
+    formatTimeOfDay,
+    formatDateTime,
     getDayOffset,
     formatTime,
     formatDate,

@@ -1,9 +1,16 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 
+const MINUTES_PER_DAY = 24 * 60;
+
 /** Returns the `yyyy-MM-dd` date of `instant` in the device's time zone. */
 export function getLocalDate(instant: Date): string {
   return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the `HH:mm` time of `instant` in the device's time zone. */
+export function getLocalTime(instant: Date): string {
+  return getTimeOfDay(instant.getHours() * 60 + instant.getMinutes());
 }
 
 /** A nonexistent `time` moves forward and a repeated one uses the first, as `Date` specifies. */
@@ -20,4 +27,12 @@ export function addCalendarDays(localDate: string, dayCount: number): string {
 /** Converts an `HH:mm` time to minutes after midnight. */
 export function getMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Converts minutes after midnight to an `HH:mm` time, wrapping around the day. */
+export function getTimeOfDay(minuteOfDay: number): string {
+  const minute = (minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return [Math.floor(minute / 60), minute % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
 }

@@ -13,9 +13,8 @@ import type { DigestRun } from '@/types/digest-run';
 import type { ItemSummary, UndoAction } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
 
-import { applyElapsedEvents, loadCursor } from '../reminders/apply-elapsed-events';
+import { applyElapsedEvents } from '../reminders/apply-elapsed-events';
 import { isAwaitingAction } from '../reminders/digest-rules';
-import type { DigestSchedule } from '../reminders/digest-times';
 import { getReviewCriteria } from '../reminders/review-rules';
 import type { ServiceContext } from '../service-context';
 
@@ -56,12 +55,8 @@ export function createDigestService({ database, clock }: ServiceContext) {
     });
   }
 
-  /** Returns what the pickers need to show the time that each choice leads to. */
-  function getSchedule(): Promise<DigestSchedule> {
-    return database.read(async (sql) => {
-      const cursor = await loadCursor(sql, await getSettings(sql), clock.getNow());
-      return { settings: cursor.settings, lastDigestDate: cursor.lastDigestDate };
-    });
+  async function getLastDigestDate(): Promise<string | null> {
+    return (await database.read((sql) => getLatestRun(sql, 'daily')))?.localDate ?? null;
   }
 
   /** Marks the row as handled for this run only; the item still counts as ignored. */
@@ -73,7 +68,7 @@ export function createDigestService({ database, clock }: ServiceContext) {
     return () => database.write((sql) => updateEntrySkipped(sql, runId, itemId, false));
   }
 
-  return { getDigest, getSchedule, skipItem };
+  return { getDigest, getLastDigestDate, skipItem };
 }
 
 async function getRunItems(sql: SqlConnection, run: DigestRun) {

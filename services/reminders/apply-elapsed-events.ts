@@ -59,7 +59,7 @@ export async function applyElapsedEvents(
   };
 }
 
-export async function loadCursor(
+async function loadCursor(
   sql: SqlConnection,
   settings: Settings,
   lastProcessedAt: Date,

@@ -1,28 +1,39 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Settings } from '@/types/settings';
-import { addCalendarDays, getLocalDate, getLocalInstant, getMinuteOfDay } from '@/utils/local-time';
+import {
+  addCalendarDays,
+  getLocalDate,
+  getLocalInstant,
+  getLocalTime,
+  getMinuteOfDay,
+} from '@/utils/local-time';
 
-export type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>;
+type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>;
 
-const MINUTES_PER_DAY = 24 * 60;
-
-/** Returns `instant`, or the end of the quiet hours that contain it. */
-export function applyQuietHours(instant: Date, { quietStart, quietEnd }: QuietHours): Date {
-  if (quietStart === null || quietEnd === null) return instant;
-  const minute = instant.getHours() * 60 + instant.getMinutes();
-  const startMinute = getMinuteOfDay(quietStart);
-  const endMinute = getMinuteOfDay(quietEnd);
+/** Returns `quietEnd` if the `HH:mm` value `time` is in quiet hours, and null otherwise. */
+export function getShiftedTimeOfDay(
+  time: string,
+  { quietStart, quietEnd }: QuietHours,
+): string | null {
+  if (quietStart === null || quietEnd === null) return null;
   const isQuiet =
-    getMinutesBetween(startMinute, minute) < getMinutesBetween(startMinute, endMinute);
-  if (!isQuiet) return instant;
-
-  const endDate = addCalendarDays(getLocalDate(instant), minute < endMinute ? 0 : 1);
-  const end = getLocalInstant(endDate, quietEnd);
-  // In the second pass of a repeated hour, the first quietEnd has already elapsed.
-  return end > instant ? end : addMinutes(instant, endMinute - minute);
+    quietStart <= quietEnd
+      ? time >= quietStart && time < quietEnd
+      : time >= quietStart || time < quietEnd;
+  return isQuiet ? quietEnd : null;
 }
 
-function getMinutesBetween(startMinute: number, endMinute: number): number {
-  return (endMinute - startMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+/** Returns `instant`, or the end of the quiet hours that contain it. */
+export function applyQuietHours(instant: Date, quietHours: QuietHours): Date {
+  const time = getLocalTime(instant);
+  const endTime = getShiftedTimeOfDay(time, quietHours);
+  if (endTime === null) return instant;
+
+  const end = getLocalInstant(
+    addCalendarDays(getLocalDate(instant), time < endTime ? 0 : 1),
+    endTime,
+  );
+  // In the second pass of a repeated hour, the first quietEnd has already elapsed.
+  return end > instant ? end : addMinutes(instant, getMinuteOfDay(endTime) - getMinuteOfDay(time));
 }

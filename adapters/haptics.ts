@@ -1,0 +1,5 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+import type { Haptics } from '@/types/device';
+
+export const haptics: Haptics = { playTick: () => impactAsync(ImpactFeedbackStyle.Light) };

@@ -1,0 +1,45 @@
+import { showOverlay } from '@/hooks/stores/overlay-store';
+import { useItemActions } from '@/hooks/use-item-actions';
+import { useSelectableItem } from '@/hooks/use-selection';
+import type { ItemSummary } from '@/types/item';
+
+import { SnoozeSheet } from '../reminders/SnoozeSheet';
+import { ItemCard, type SearchMatch } from './ItemCard';
+import { getSelectableProps, memoizeRow } from './list-row';
+import { SwipeableRow } from './SwipeableRow';
+
+/** A card in a list: it opens, selects and swipes. */
+export const ItemListCard = memoizeRow(function ItemListCard(props: {
+  item: ItemSummary;
+  match?: SearchMatch;
+}) {
+  const { item, match } = props;
+  const { archiveItems } = useItemActions();
+  const selectable = useSelectableItem(item.id);
+  const isOpen = item.status !== 'archived';
+
+  function completeItem(): Promise<boolean> {
+    return archiveItems([item.id]);
+  }
+
+  function showSnoozeSheet(): void {
+    void showOverlay(<SnoozeSheet itemIds={[item.id]} subtitle={item.title} />);
+  }
+
+  const swipeActions = { Complete: () => void completeItem(), Snooze: showSnoozeSheet };
+  return (
+    <SwipeableRow
+      item={item}
+      isEnabled={isOpen && !selectable.isSelecting}
+      onComplete={completeItem}
+      onSnooze={showSnoozeSheet}
+    >
+      <ItemCard
+        item={item}
+        match={match}
+        isSelected={selectable.isSelected}
+        {...getSelectableProps(selectable, isOpen ? swipeActions : {})}
+      />
+    </SwipeableRow>
+  );
+});
