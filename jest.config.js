@@ -33,6 +33,11 @@ function createProject({ watchPlugins, ...preset }, displayName, testMatch) {
     testMatch,
     testEnvironment: '<rootDir>/test/support/jest-environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      // Metro bundles these from source, where Babel can compile their worklets.
+      '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '<rootDir>/node_modules/$1/src',
+      ...preset.moduleNameMapper,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -62,6 +62,10 @@
   <body>
     <div id="root"></div>
     <aside id="panel" aria-label="Device controls"></aside>
+    <script>
+      // sqlite-wasm warns that its file system is unavailable, which the preview does not use.
+      globalThis.sqlite3ApiConfig = { warn: console.debug };
+    </script>
     <script src="/sqlite/sqlite3.js"></script>
     <script src="BUNDLE_PATH" onerror="setTimeout(() => location.reload(), 2000)"></script>
   </body>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { State } from 'react-native-gesture-handler';
@@ -24,7 +24,7 @@ interface RenderOptions {
 }
 
 afterEach(() => {
-  screen.unmount();
+  cleanup();
   jest.clearAllTimers();
   jest.useRealTimers();
 });
