@@ -1,11 +1,11 @@
 import { MAX_IMAGES_PER_ARTICLE } from '@/constants/content-limits';
-import type { Article, DisplayedArticle } from '@/types/article';
+import type { Article, ArticleBlock, DisplayedArticle } from '@/types/article';
 import type { SqlConnection } from '@/types/sql';
 import { removeDuplicates } from '@/utils/collections';
 
 import { queueImages } from './image-repository';
 import { indexArticles } from './search-index-repository';
-import { getFirst, runBatch } from './statements';
+import { getFirst } from './statements';
 
 const ARTICLE_COLUMNS = [
   'itemId',
@@ -24,12 +24,16 @@ export async function saveArticles(
   sql: SqlConnection,
   articles: readonly Article[],
 ): Promise<void> {
-  await runBatch(
-    sql,
-    ARTICLE_COLUMNS,
-    articles,
-    `INSERT OR REPLACE INTO readable_texts (${ARTICLE_COLUMNS.join(', ')}) SELECT * FROM batch`,
-  );
+  const statement = `INSERT OR REPLACE INTO readable_texts (${ARTICLE_COLUMNS.join(', ')})
+    VALUES (${ARTICLE_COLUMNS.map(() => '?').join(', ')})`;
+  // For rows this large, one call each is faster than a batch that SQLite must parse as JSON.
+  for (const article of articles) {
+    const row = { ...article, blocks: JSON.stringify(article.blocks) };
+    await sql.run(
+      statement,
+      ARTICLE_COLUMNS.map((column) => row[column]),
+    );
+  }
   await indexArticles(sql, articles);
   await queueImages(sql, articles.flatMap(getOfflineImages));
 }
@@ -59,8 +63,13 @@ export function saveReadingPosition(
 }
 
 function getOfflineImages({ itemId, blocks }: Article) {
-  const urls = blocks.flatMap((block) => (block.type === 'image' ? [block.url] : []));
-  return removeDuplicates(urls)
+  return removeDuplicates(blocks.flatMap(getImageUrls))
     .slice(0, MAX_IMAGES_PER_ARTICLE)
     .map((url) => ({ itemId, url }));
+}
+
+function getImageUrls(block: ArticleBlock): string[] {
+  if (block.type === 'image') return [block.url];
+  const cells = block.type === 'table' ? block.rows.flat() : [];
+  return cells.flatMap((cell) => (typeof cell === 'string' ? [] : [cell.iconUrl]));
 }

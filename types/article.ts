@@ -21,10 +21,13 @@ export interface CodeBlock {
   text: string;
 }
 
+/** Text, or the source URL of an icon that has no alternative text, such as a tick. */
+export type TableCell = string | { iconUrl: string };
+
 export interface TableBlock {
   type: 'table';
   hasHeader: boolean;
-  rows: string[][];
+  rows: TableCell[][];
 }
 
 export interface ImageBlock {

@@ -41,7 +41,7 @@ export function ArticleList(props: ArticleListProps) {
         case 'code':
           return <CodeBlockView key={index} block={block} />;
         case 'table':
-          return <TableBlockView key={index} block={block} />;
+          return <TableBlockView key={index} block={block} images={images} />;
         case 'image':
           return (
             <ImageBlockView block={block} image={images.find(({ url }) => url === block.url)} />

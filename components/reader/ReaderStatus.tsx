@@ -59,8 +59,11 @@ export function ReaderStatus({ item, state }: ReaderStatusProps) {
         <EmptyState
           icon="alert-circle"
           tone="error"
-          title="This page couldn’t be saved"
-          description={getUserMessage(state.storageError, `${host} didn’t send the article.`)}
+          title="The article couldn’t be fetched"
+          description={getUserMessage(
+            state.storageError,
+            `Your link is saved, but ${host} didn’t send the page.`,
+          )}
         >
           <ButtonRow>
             <Button label="Retry" icon="refresh-cw" onPress={() => retryFetch(item.id)} />

@@ -5,7 +5,7 @@ import { useReaderActions } from '@/hooks/use-reader';
 import { createStylesHook } from '@/hooks/use-theme';
 import type { TextSpan } from '@/services/reader/text-spans';
 
-import { MONOSPACE_FONT } from './article-typography';
+import { MONOSPACE_FONT, useArticleTypography } from './article-typography';
 
 interface SentenceTextProps {
   spans: TextSpan[];
@@ -15,6 +15,7 @@ interface SentenceTextProps {
 /** Nested in a block's text, whose font and colour it inherits. */
 export function SentenceText({ spans, onLongPress }: SentenceTextProps) {
   const styles = useStyles();
+  const { inlineCode } = useArticleTypography();
   const { openUrl } = useReaderActions();
 
   function renderSpan({ start, text, marks }: TextSpan) {
@@ -26,7 +27,11 @@ export function SentenceText({ spans, onLongPress }: SentenceTextProps) {
       onLongPress,
     };
     return (
-      <Text key={start} style={marks.map((mark) => styles[mark.type])} {...linkProps}>
+      <Text
+        key={start}
+        style={marks.map(({ type }) => [styles[type], type === 'code' && inlineCode])}
+        {...linkProps}
+      >
         {text}
       </Text>
     );

@@ -11,6 +11,8 @@ import { useArticleTypography } from './article-typography';
 import { SentenceText } from './SentenceText';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'select', label: 'Highlight or copy a sentence' }];
+/** Each block holds the gap above it, as a multiple of the font size. */
+const GAP_RATIOS = { heading: 1.5, paragraph: 1, quote: 1, listItem: 0.5 };
 
 interface TextBlockViewProps {
   block: TextBlock;
@@ -44,7 +46,7 @@ export function TextBlockView(props: TextBlockViewProps) {
       accessible={false}
       tabIndex={-1}
       onLongPress={() => onSelect(sentences)}
-      style={[typography.row, getBlockSpacing(block, fontSize)]}
+      style={[typography.row, { paddingTop: fontSize * GAP_RATIOS[block.type] }]}
     >
       {block.type === 'quote' && <View style={styles.quoteBar} />}
       {block.type === 'listItem' && (
@@ -82,12 +84,6 @@ export function TextBlockView(props: TextBlockViewProps) {
 function getStyleName(block: TextBlock) {
   if (block.type === 'heading') return `heading${block.level}` as const;
   return block.type === 'quote' ? 'quote' : 'body';
-}
-
-// Every block holds its gap above it, so that a heading can sit closer to the text below.
-function getBlockSpacing({ type }: TextBlock, fontSize: number) {
-  if (type === 'heading') return { paddingTop: fontSize * 1.5, marginBottom: -fontSize * 0.25 };
-  return { paddingTop: type === 'listItem' ? fontSize / 2 : fontSize };
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -35,6 +35,7 @@ export function useArticleTypography() {
     heading3: buildStyle(FONTS.serifSemiBold, fontSize, 1.4),
     body: buildStyle(FONTS.serif, fontSize, BODY_LINE_HEIGHT),
     quote: buildStyle(FONTS.serifItalic, fontSize, BODY_LINE_HEIGHT),
+    inlineCode: { fontSize: Math.round(fontSize * 0.85) },
     secondary: buildStyle(FONTS.sans, Math.max(12, fontSize * 0.75), 1.45),
   };
 }

@@ -16,25 +16,23 @@ export interface LinkMetadata {
 
 export const EMPTY_LINK_METADATA: LinkMetadata = { title: '', imageUri: null, isLoading: false };
 
-/**
- * Fetches a link that is not saved yet, and reports its title and then its image. Returns the
- * function that ends the prefetch, which cancels the requests that the queue has not taken over.
- */
+/** Fetches a link that is not saved yet, and reports its title and then its image. */
 export function prefetchLink(
   context: ServiceContext,
   downloads: Downloads,
   url: string,
   onUpdate: (metadata: LinkMetadata) => void,
-): () => Promise<void> {
+) {
   const { database, connectivity, fileStorage, imageStorage } = context;
   const controller = new AbortController();
   const { signal } = controller;
   let metadata = EMPTY_LINK_METADATA;
+  let isClosed = false;
   let imageFile: ItemFile | null = null;
 
   function updateMetadata(patch: Partial<LinkMetadata>): void {
     metadata = { ...metadata, ...patch };
-    onUpdate(metadata);
+    if (!isClosed) onUpdate(metadata);
   }
 
   async function storeTemporaryImage(bytes: Uint8Array): Promise<string> {
@@ -51,18 +49,25 @@ export function prefetchLink(
     const page = await downloads.pages.prefetch(url, signal);
     const { title, imageUrl } = page.metadata;
     updateMetadata({ title });
-    if (imageUrl === null || signal.aborted) return;
+    if (imageUrl === null || isClosed) return;
     const bytes = page.imageBytes ?? (await downloads.images.prefetch(imageUrl, signal));
-    if (!signal.aborted) updateMetadata({ imageUri: await storeTemporaryImage(bytes) });
+    if (!isClosed) updateMetadata({ imageUri: await storeTemporaryImage(bytes) });
   }
 
   // The sheet works without metadata, and the queue counts and shows failures after Save.
   const loading = loadMetadata().catch(() => undefined);
   void loading.then(() => updateMetadata({}));
 
-  return async () => {
-    controller.abort();
+  /** Ends the updates and deletes the temporary image. */
+  async function close(): Promise<void> {
+    isClosed = true;
     await loading;
     if (imageFile) await deleteItemFile(context, imageFile);
+  }
+
+  return {
+    close,
+    /** Cancels the requests that the queue has not taken over. */
+    cancelRequests: () => controller.abort(),
   };
 }

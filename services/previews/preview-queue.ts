@@ -20,13 +20,15 @@ export function createPreviewQueue(context: ServiceContext, downloads: Downloads
   let isStarted = false;
   let hasResumedFailures = false;
   let captureCount = 0;
+  let drainCount = 0;
   let priorityItemId: string | null = null;
   let storageError: unknown = null;
 
   const sources = createJobSources(context, downloads, {
     getPriorityItemId: () => priorityItemId,
     canExtract: (itemId) =>
-      captureCount === 0 && (itemId === priorityItemId || !userActivity.isActive()),
+      captureCount === 0 &&
+      (itemId === priorityItemId || drainCount > 0 || !userActivity.isActive()),
   });
   const scheduler = createJobScheduler(sources, {
     onJobEnd(itemId) {
@@ -100,10 +102,11 @@ export function createPreviewQueue(context: ServiceContext, downloads: Downloads
   }
 
   /** Runs every job that can run now, without waiting for the user to be idle. Never rejects. */
-  function drainQueue(): Promise<void> {
-    userActivity.cancel();
+  async function drainQueue(): Promise<void> {
+    drainCount += 1;
     resumeQueue();
-    return scheduler.waitUntilIdle();
+    await scheduler.waitUntilIdle();
+    drainCount -= 1;
   }
 
   function prioritizeItem(itemId: string): void {

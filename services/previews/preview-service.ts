@@ -33,15 +33,12 @@ export function createPreviewService(context: ServiceContext) {
 
   /** Starts the request for a link in the capture sheet. After Save, the queue completes it. */
   function watchLink(url: string, onUpdate: (metadata: LinkMetadata) => void): Unsubscribe {
-    let isWatching = true;
-    const endPrefetch = prefetchLink(context, downloads, url, (metadata) => {
-      if (isWatching) onUpdate(metadata);
-    });
+    const prefetch = prefetchLink(context, downloads, url, onUpdate);
     return () => {
-      isWatching = false;
+      void prefetch.close();
       // The queue first gets its turn to take the request, in case the link was saved.
       queue.scheduleJobs();
-      void queue.waitUntilIdle().then(endPrefetch);
+      void queue.waitUntilIdle().then(prefetch.cancelRequests);
     };
   }
 

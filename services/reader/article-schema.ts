@@ -31,7 +31,7 @@ export const articleBlocksSchema = z.array(
     z.object({
       type: z.literal('table'),
       hasHeader: z.boolean(),
-      rows: z.array(z.array(z.string())),
+      rows: z.array(z.array(z.union([z.string(), z.object({ iconUrl: httpUrlSchema })]))),
     }),
     z.object({
       type: z.literal('image'),

@@ -1,4 +1,4 @@
-import type { ArticleBlock } from '@/types/article';
+import type { ArticleBlock, TableCell } from '@/types/article';
 import { isUnspaced } from '@/utils/search-text';
 
 /** About two characters of Chinese, Japanese or Thai take as long to read as an English word. */
@@ -24,8 +24,13 @@ export function isMostlyRightToLeft(text: string): boolean {
   return (sample.match(RIGHT_TO_LEFT_PATTERN)?.length ?? 0) > sample.length / 2;
 }
 
+export function getCellText(cell: TableCell): string {
+  return typeof cell === 'string' ? cell : '';
+}
+
 function getBlockText(block: ArticleBlock): string {
   if (block.type === 'image') return block.caption;
-  if (block.type === 'table') return block.rows.map((cells) => cells.join('\t')).join('\n');
+  if (block.type === 'table')
+    return block.rows.map((cells) => cells.map(getCellText).join('\t')).join('\n');
   return block.text;
 }

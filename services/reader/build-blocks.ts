@@ -77,7 +77,7 @@ export function buildBlocks(root: Node, baseUrl: string): ArticleBlock[] {
   }
 
   function visitTable(table: Element): void {
-    const tableBlocks = buildTableBlocks(table);
+    const tableBlocks = buildTableBlocks(table, baseUrl);
     if (!tableBlocks) return visitBlock(table);
     const caption = table.querySelector('caption');
     if (caption) visitBlock(caption);
@@ -155,8 +155,7 @@ function getMarkStyle(element: Element, name: string, baseUrl: string): MarkStyl
   if (ITALIC_ELEMENTS.has(name)) return { type: 'italic' };
   if (CODE_ELEMENTS.has(name)) return { type: 'code' };
   if (name !== 'a') return null;
-  const reference = getAttribute(element, 'href');
+  const url = resolveHttpUrl(getAttribute(element, 'href'), baseUrl);
   // A link to a footnote would leave the app only to show this page again.
-  const url = reference?.startsWith('#') ? null : resolveHttpUrl(reference, baseUrl);
-  return url === null ? null : { type: 'link', url };
+  return url === null || url.startsWith(`${baseUrl}#`) ? null : { type: 'link', url };
 }

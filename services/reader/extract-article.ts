@@ -6,7 +6,7 @@ import {
   MAX_ELEMENT_COUNT,
   MIN_ARTICLE_WORD_COUNT,
 } from '@/constants/content-limits';
-import type { ArticleContent } from '@/types/article';
+import type { ArticleBlock, ArticleContent } from '@/types/article';
 import type { HttpResponse } from '@/types/http';
 import { collapseWhitespace, truncateText } from '@/utils/text';
 
@@ -22,14 +22,15 @@ const STRUCTURE_TAG_PATTERN = /<\/?(html|head|body)(\s[^<>]*)?>|<!doctype[^<>]*>
 export function extractArticle(response: HttpResponse): ArticleContent | null {
   const html = createPageDecoder(response).decode(response.bytes);
   if (hasTooManyElements(html)) return null;
-  const document = parseDocument(html);
+  const document = parseDocument(html, response.finalUrl);
   const baseReference = document.querySelector('base')?.getAttribute('href');
-  const baseUrl = resolveHttpUrl(baseReference, response.finalUrl) ?? response.finalUrl;
+  const pageUrl = response.finalUrl.replace(/#.*/, '');
+  const baseUrl = resolveHttpUrl(baseReference, pageUrl) ?? pageUrl;
   // Keeping the element saves serializing the article and parsing it again.
   const article = new Readability(document, { serializer: (node) => node }).parse();
   if (!article?.content) return null;
 
-  const blocks = buildBlocks(article.content, baseUrl);
+  const blocks = removeTitleHeading(buildBlocks(article.content, baseUrl), article.title ?? '');
   const text = getPlainText(blocks);
   const wordCount = countWords(text);
   if (wordCount < MIN_ARTICLE_WORD_COUNT) return null;
@@ -43,14 +44,23 @@ export function extractArticle(response: HttpResponse): ArticleContent | null {
   };
 }
 
+/** Reading mode shows the title itself. Readability removes it only from `<h1>` and `<h2>`. */
+function removeTitleHeading(blocks: ArticleBlock[], title: string): ArticleBlock[] {
+  const firstBlock = blocks.find((block) => block.type !== 'image');
+  const isTitle = firstBlock?.type === 'heading' && firstBlock.text === collapseWhitespace(title);
+  return isTitle ? blocks.filter((block) => block !== firstBlock) : blocks;
+}
+
 // Readability's own limit applies only after the DOM is built, which is half of the cost.
 function hasTooManyElements(html: string): boolean {
   return (html.match(/<[a-z]/gi)?.length ?? 0) > MAX_ELEMENT_COUNT;
 }
 
 /** HTML lets a page omit `<html>`, `<head>` and `<body>`, but linkedom does not imply them. */
-function parseDocument(html: string): Document {
-  const { document } = parseHTML(html);
+function parseDocument(html: string, url: string): Document {
+  // Readability resolves links against this, and would otherwise take the app's own location.
+  const globals = { location: { href: url } };
+  const { document } = parseHTML(html, globals);
   const root: Element | null = document.documentElement;
   const childNames =
     root?.localName === 'html' ? [...root.children].map((child) => child.localName) : [];
@@ -58,5 +68,5 @@ function parseDocument(html: string): Document {
 
   const rootTag = /<html(\s[^<>]*)?>/i.exec(html)?.[0] ?? '<html>';
   const content = html.replace(STRUCTURE_TAG_PATTERN, '');
-  return parseHTML(`${rootTag}<head></head><body>${content}</body></html>`).document;
+  return parseHTML(`${rootTag}<head></head><body>${content}</body></html>`, globals).document;
 }

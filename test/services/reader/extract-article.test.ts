@@ -76,6 +76,32 @@ describe('blocks', () => {
     ]);
   });
 
+  it('keeps a blank line of code that is written as two line breaks', () => {
+    expect(getBlocks('<pre><code>setUp();<br><br>run();</code></pre>')).toEqual([
+      { type: 'code', text: 'setUp();\n\nrun();' },
+    ]);
+  });
+
+  it('describes an icon in a table by its alternative text, or else keeps it', () => {
+    const html = `<table><tr><th>Mon<th>Tue
+      <tr><td><img src="/yes.png" alt="Yes"><td><img src="/no.png"></table>`;
+
+    expect(getBlocks(html)).toMatchObject([
+      {
+        rows: [
+          ['Mon', 'Tue'],
+          ['Yes', { iconUrl: 'https://example.com/no.png' }],
+        ],
+      },
+    ]);
+  });
+
+  it('keeps only the text of a link to a footnote', () => {
+    expect(getBlocks('<p>It rained all week.<a href="#note-1">[1]</a></p>')).toEqual([
+      { type: 'paragraph', text: 'It rained all week.[1]' },
+    ]);
+  });
+
   it('gives an image its caption, and drops a tracking pixel', () => {
     const html = `<figure><img src="/ridge.jpg" alt="A ridge"><figcaption>At dawn</figcaption></figure>
       <p><img src="/pixel.gif" width="1" height="1"></p>`;
@@ -110,6 +136,12 @@ describe('extractArticle', () => {
     const article = extractPage(buildPage({ head, htmlAttributes: 'lang="en-GB"' }));
 
     expect(article).toMatchObject({ byline: 'Ada Byrne', language: 'en-GB', direction: 'ltr' });
+  });
+
+  it('drops an opening heading that repeats the title', () => {
+    const article = extractPage(buildPage({ body: `<h3>The same path</h3>${FILLER_HTML}` }));
+
+    expect(article?.blocks).toMatchObject([{ type: 'paragraph' }]);
   });
 
   it('separates paragraphs in the plain text', () => {
