@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/types/sql';
 import { splitIntoChunks } from '@/utils/collections';
-import { getSegments, getTokens } from '@/utils/search-text';
+import { getSegments, getTokens, isUnspaced } from '@/utils/search-text';
 import { getSearchableUrl } from '@/utils/url';
 
 import { JSON_LIST, runBatch } from './statements';
@@ -44,10 +44,7 @@ function replaceDocuments(
   table: string,
   documents: readonly SearchDocument[],
 ): Promise<void> {
-  const rows = documents.map(({ itemId, text }) => ({
-    itemId,
-    tokens: getSegments(text).flatMap(getTokens).join(' '),
-  }));
+  const rows = documents.map(({ itemId, text }) => ({ itemId, tokens: joinTokens(text) }));
   return runBatch(
     sql,
     ['itemId', 'tokens'],
@@ -55,4 +52,11 @@ function replaceDocuments(
     `INSERT OR REPLACE INTO ${table} (rowid, tokens)
      SELECT items.rowId, batch.tokens FROM batch CROSS JOIN items ON items.id = batch.itemId`,
   );
+}
+
+function joinTokens(text: string): string {
+  const segments = getSegments(text);
+  const words = segments.join(' ');
+  // Without unspaced script every segment is one token, and one test of the whole is far faster.
+  return isUnspaced(words) ? segments.flatMap(getTokens).join(' ') : words;
 }

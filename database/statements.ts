@@ -6,6 +6,9 @@ const BATCH_ROW_COUNT = 500;
 /** The values of a JSON array parameter. A list of any length binds as one variable. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+/** Parses each row once. Reading columns straight from `json_each` parses it once per column. */
+const PARSED_ROWS = 'parsed AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))';
+
 export async function getFirst<Row>(
   sql: SqlConnection,
   statement: string,
@@ -49,7 +52,7 @@ export async function runBatch<Row>(
   const selectList = columns.map((column, index) => `value ->> ${index} AS ${column}`).join(', ');
   for (const chunk of splitIntoChunks(rows, BATCH_ROW_COUNT)) {
     const values = chunk.map((row) => columns.map((column) => row[column]));
-    await sql.run(`WITH batch AS (SELECT ${selectList} FROM json_each(?)) ${statement}`, [
+    await sql.run(`WITH ${PARSED_ROWS}, batch AS (SELECT ${selectList} FROM parsed) ${statement}`, [
       JSON.stringify(values),
     ]);
   }
