@@ -36,6 +36,9 @@ const STORED_VALUE_QUERIES = {
   runId: 'SELECT id FROM digest_runs WHERE id',
 };
 
+const SEARCH_TABLES = ['title_search', 'metadata_search', 'article_search'];
+const DEFAULT_AUTOMERGE = 4;
+
 /** Returns those of `values` that are stored. */
 export async function getStoredValues(
   sql: SqlConnection,
@@ -44,6 +47,20 @@ export async function getStoredValues(
 ): Promise<Set<string>> {
   const statement = `${STORED_VALUE_QUERIES[kind]} IN ${JSON_LIST}`;
   return new Set(await getColumn<string>(sql, statement, [JSON.stringify(values)]));
+}
+
+/**
+ * Runs `task` while the search index merges its segments only when it must. Merging after every
+ * batch would rewrite each word several times. Call it in a transaction.
+ */
+export async function runBulkWrite<Result>(
+  sql: SqlConnection,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  await setAutomerge(sql, 0);
+  const result = await task();
+  await setAutomerge(sql, DEFAULT_AUTOMERGE);
+  return result;
 }
 
 export async function isLibraryEmpty(sql: SqlConnection): Promise<boolean> {
@@ -79,4 +96,11 @@ export function deleteEmptyRuns(sql: SqlConnection, runIds?: readonly string[]):
        AND NOT EXISTS (SELECT 1 FROM digest_entries WHERE runId = digest_runs.id)`,
     [runIds ? JSON.stringify(runIds) : null],
   );
+}
+
+function setAutomerge(sql: SqlConnection, segmentCount: number): Promise<void> {
+  const statements = SEARCH_TABLES.map(
+    (table) => `INSERT INTO ${table} (${table}, rank) VALUES ('automerge', ${segmentCount})`,
+  );
+  return sql.executeScript(statements.join(';'));
 }

@@ -55,7 +55,6 @@ const previewSchema = z.object({
 });
 
 const articleSchema = z.object({
-  text: createTextSchema(),
   wordCount: countSchema,
   fetchedAt: instantSchema,
   byline: createTextSchema(MAX_BYLINE_LENGTH),

@@ -5,7 +5,9 @@ import { ITEM_COLUMNS } from '@/database/item-columns';
 import { getItems, insertItems, updateItems } from '@/database/item-repository';
 import type { Item } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
+import { sanitizeText } from '@/utils/text';
 
+import { getPlainText } from '../../reader/article-text';
 import type { ImportReport } from '../import/import-report';
 import type { RestoredEntry } from './build-restored-entry';
 
@@ -68,9 +70,10 @@ async function addMissingContent(
   });
 
   const articleIds = await getStoredValues(sql, 'articleItemId', localIds);
-  const articles = entries.flatMap(({ item: { id }, readableText }) =>
-    readableText && !articleIds.has(id) ? { ...readableText, itemId: id } : [],
-  );
+  const articles = entries.flatMap(({ item: { id }, readableText }) => {
+    if (!readableText || articleIds.has(id)) return [];
+    return { ...readableText, itemId: id, text: sanitizeText(getPlainText(readableText.blocks)) };
+  });
 
   const highlightsById = new Map(
     entries.flatMap(({ item, highlights }) =>

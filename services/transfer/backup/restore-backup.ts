@@ -1,4 +1,4 @@
-import { deleteEmptyRuns, isLibraryEmpty } from '@/database/import-repository';
+import { deleteEmptyRuns, isLibraryEmpty, runBulkWrite } from '@/database/import-repository';
 import { SCHEMA_VERSION } from '@/database/migrations';
 import { saveDeviceState, saveSettings } from '@/database/settings-repository';
 import { getKeys } from '@/utils/collections';
@@ -55,10 +55,12 @@ export async function restoreBackup(
       const record = parseBackupValue(backupItemSchema, element, location);
       return buildRestoredEntry(record, { fields, bucketIds, tagIds, schedule }) ?? [];
     }
-    const members = await streamJson(source, reportProgress, {
-      arrayKey: 'items',
-      onElements: (elements) => mergeEntries(sql, elements.flatMap(parseEntry), report),
-    });
+    const members = await runBulkWrite(sql, () =>
+      streamJson(source, reportProgress, {
+        arrayKey: 'items',
+        onElements: (elements) => mergeEntries(sql, elements.flatMap(parseEntry), report),
+      }),
+    );
     const { digestRuns } = parseBackupValue(backupBodySchema, members);
     await mergeRuns(sql, digestRuns, schedule.now, wasLibraryEmpty);
 

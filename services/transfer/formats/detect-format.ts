@@ -23,6 +23,13 @@ const SIGNATURES: [SourceFormat, RegExp][] = [
   ['html', /^\s*<([!?]|[a-z][a-z\d]*[\s>])/i],
 ];
 
+/** For a file with other text before its start, which as a list would lose all but its URLs. */
+const MARKERS: [SourceFormat, RegExp][] = [
+  ['backup', /"schemaVersion"\s*:/],
+  ['pinboard', /"href"\s*:/],
+  ['html', /<(dt|li)>\s*<(a|h3)\b/i],
+];
+
 /** Goes by content alone, because phones rename files and mislabel their types. */
 export async function detectFormat(source: ByteSource): Promise<DetectedSource> {
   const bytes = await source.readBytes(0, HEAD_BYTE_COUNT);
@@ -41,7 +48,7 @@ export async function detectFormat(source: ByteSource): Promise<DetectedSource> 
 
 function getTextFormat(head: string): SourceFormat {
   const header = findCsvHeader(head);
-  if (!header) return 'list';
+  if (!header) return MARKERS.find(([, pattern]) => pattern.test(head))?.[0] ?? 'list';
   // Browsers export passwords with URL and note columns, and Safari zips them with its bookmarks.
   return header.names.includes('password') ? 'passwords' : 'csv';
 }

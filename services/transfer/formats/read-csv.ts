@@ -29,7 +29,7 @@ export async function readCsv(
   if (isLastRowTruncated(rows, header)) throw new UserError(TRUNCATED_MESSAGE);
 
   return rows.flatMap((cells, index) => {
-    if (cells.every(isBlank)) return [];
+    if (isBlankRow(cells)) return [];
     // An unquoted separator has shifted the cells, so none of them can be trusted.
     if (!cells.slice(header.names.length).every(isBlank)) {
       report.recordSkip('extraCells', `${formatRowName(header, index)}: ${cells.join(', ')}`);
@@ -84,7 +84,7 @@ function parseRows(text: string, header: CsvHeader, reportProgress: ReportProgre
 
 /** Some programs omit trailing empty cells, so a short row counts only if it is the only one. */
 function isLastRowTruncated(rows: string[][], { names }: CsvHeader): boolean {
-  const shortRows = rows.filter((cells) => cells.length < names.length && !cells.every(isBlank));
+  const shortRows = rows.filter((cells) => cells.length < names.length && !isBlankRow(cells));
   return shortRows.length === 1 && shortRows[0] === rows.at(-1);
 }
 
@@ -101,6 +101,11 @@ function formatRowName({ lineIndex }: CsvHeader, rowIndex: number): string {
 
 function removeLeadingLines(text: string, lineCount: number): string {
   return text.slice(text.split('\n', lineCount).join('\n').length + 1);
+}
+
+/** Also true for a row of only punctuation, such as a rule under the table. */
+function isBlankRow(cells: string[]): boolean {
+  return !cells.some((cell) => /[\p{L}\p{N}]/u.test(cell));
 }
 
 function isBlank(cell: string): boolean {

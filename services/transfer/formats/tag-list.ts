@@ -1,5 +1,6 @@
-const BRACKETED_LIST_PATTERN = /^\[\s*(["'].*["'])?\s*,?\s*\]$/s;
-const QUOTED_NAME_PATTERN = /"((?:[^"\\]|\\.)*)"|'((?:[^'\\]|\\.)*)'/g;
+const BRACKETED_LIST_PATTERN = /^\[\s*(["'‘’“”].*["'‘’“”])?[\s,]*\]$/s;
+const QUOTED_NAME_PATTERN =
+  /"((?:[^"\\]|\\.)*)"|'((?:[^'\\]|\\.)*)'|[‘’“”](.*?)[‘’“”](?=\s*[,\]])/g;
 const ESCAPE_PATTERN = /\\(?:u([\da-f]{4})|(.))/gi;
 
 /** Reads names that are separated by `|` or commas, or that form a JSON or Python list. */
@@ -7,7 +8,7 @@ export function parseTagList(text: string): string[] {
   const list = text.trim();
   if (BRACKETED_LIST_PATTERN.test(list)) {
     return [...list.matchAll(QUOTED_NAME_PATTERN)].map((match) =>
-      unescapeName(match[1] ?? match[2] ?? ''),
+      unescapeName(match[1] ?? match[2] ?? match[3] ?? ''),
     );
   }
   // Pocket separates with `|` because its tags may contain commas.

@@ -1,6 +1,6 @@
 import { LINK_BATCH_SIZE } from '@/constants/transfer-limits';
 import { getBuckets } from '@/database/bucket-repository';
-import { deferPreviews, getStoredValues } from '@/database/import-repository';
+import { deferPreviews, getStoredValues, runBulkWrite } from '@/database/import-repository';
 import { insertItems } from '@/database/item-repository';
 import type { Item } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
@@ -128,10 +128,12 @@ export function saveLinks(
     // Search ranks by insertion order.
     newLinks.sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime());
     const batches = splitIntoChunks(newLinks, LINK_BATCH_SIZE);
-    for (const [index, batch] of batches.entries()) {
-      await insertBatch(sql, batch, bucketIds);
-      await reportProgress(0.15 + (0.85 * (index + 1)) / batches.length);
-    }
+    await runBulkWrite(sql, async () => {
+      for (const [index, batch] of batches.entries()) {
+        await insertBatch(sql, batch, bucketIds);
+        await reportProgress(0.15 + (0.85 * (index + 1)) / batches.length);
+      }
+    });
     report.counts.addedCount = newLinks.length;
   });
 }

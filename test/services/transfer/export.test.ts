@@ -20,7 +20,7 @@ describe('exportLibrary', () => {
           id,
           notificationId: null,
           preview: { state: 'ready', imageUri: '' },
-          readableText: { text: 'An article', blocks: [{ type: 'paragraph' }] },
+          readableText: { wordCount: 2, blocks: [{ type: 'paragraph', text: 'An article' }] },
           highlights: [{ text: 'An article' }],
         },
       ],

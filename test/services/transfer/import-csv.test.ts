@@ -45,6 +45,12 @@ A,https://example.com/a,"[""it's"", 'salt, pepper']",archive
     expect(items).toMatchObject([{ tagNames: ["it's", 'salt, pepper'], status: 'archived' }]);
   });
 
+  it('reads a list of tags whose quotes a word processor has curled', async () => {
+    const items = await importItems('url,tags\nhttps://example.com/a,"[‘it’s’, “a, b”]"\n');
+
+    expect(items).toMatchObject([{ tagNames: ['it’s', 'a, b'] }]);
+  });
+
   it.each<[string, string | Uint8Array]>([
     ['an upper-case header', POCKET_CSV.replace(/^.*/, 'TITLE, URL ,Time Added,Tags,Status')],
     ['reversed columns', POCKET_CSV.replace(/.+/g, (row) => row.split(',').reverse().join(','))],
@@ -57,6 +63,7 @@ A,https://example.com/a,"[""it's"", 'salt, pepper']",archive
     ['no final line ending', POCKET_CSV.trimEnd()],
     ['blank rows', POCKET_CSV.replaceAll('\n', '\n\n,,,,\n')],
     ['a title above the header', `My "best" links, 2020\n\n${POCKET_CSV}`],
+    ['a code fence', `\`\`\`csv\n${POCKET_CSV}\`\`\``],
     ['a repeated header', POCKET_CSV.replace('Second', 'title,url,time_added,tags,status\nSecond')],
     ['UTF-16', new Uint8Array(Buffer.from(`\uFEFF${POCKET_CSV}`, 'utf16le'))],
   ])('gives the same items for a file with %s', async (_change, content) => {

@@ -57,6 +57,10 @@ describe('bookmark HTML import', () => {
     expect(await importItems(buildBookmarks(`${LINK}${folder}`))).toMatchObject([{ note: '' }]);
   });
 
+  it('is recognized below a line of other text', async () => {
+    expect(await importItems(`My links\n${buildBookmarks(LINK)}`)).toMatchObject([{ title: 'A' }]);
+  });
+
   it('treats a link inside a note as text', async () => {
     const note = '<DD>See <a href="https://example.com/b">this</a> too';
 

@@ -41,6 +41,7 @@ describe('a rejected file', () => {
     ['is a workbook', zipSync({ 'xl/workbook.xml': strToU8('<a/>') }), 'Excel workbook'],
     ['is a cut backup', buildBackup().slice(0, -5), 'stops partway'],
     ['is malformed JSON', buildBackup().replace('"items":', '"items"'), 'isn’t valid JSON'],
+    ['has text before its JSON', '// Mine\n[{"href": "https://example.com/"}]', 'isn’t valid JSON'],
     ['has text after its JSON', `${buildBackup()}{}`, 'isn’t valid JSON'],
     ['is another app’s JSON', '{"roots":{}}', 'isn’t a Morrowmark backup'],
     ['is from a newer version', '{"schemaVersion":2,"links":[]}', 'newer Morrowmark'],

@@ -124,6 +124,16 @@ describe('restoring a backup', () => {
     expect(await target.exportText()).toBe(await source.exportText());
   });
 
+  it('makes a restored article searchable', async () => {
+    const [source, target] = [createTransferApp(), createTransferApp()];
+    await source.saveContent(await source.saveLink(), 'Hedgerows in spring');
+
+    await target.importContent(await source.exportText());
+
+    const { results } = await target.services.search.searchItems({ text: 'hedgerows' }, null);
+    expect(results).toMatchObject([{ snippet: { text: 'Hedgerows in spring' } }]);
+  });
+
   it('reads a long file whose sections are in another order', async () => {
     const items = Array.from({ length: 100 }, (_, index) =>
       buildBackupItem({ id: `item-${index}`, note: 'n'.repeat(5000), tagIds: ['t'] }),
