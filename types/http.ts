@@ -1,4 +1,4 @@
-export interface HttpRequestOptions {
+interface HttpRequestOptions {
   accept: string;
   maxByteCount: number;
   signal?: AbortSignal;

@@ -23,6 +23,7 @@ export function extractArticle(response: HttpResponse): ArticleContent | null {
   const html = createPageDecoder(response).decode(response.bytes);
   if (hasTooManyElements(html)) return null;
   const document = parseDocument(html, response.finalUrl);
+  if (isMediaPage(document)) return null;
   const baseReference = document.querySelector('base')?.getAttribute('href');
   const pageUrl = response.finalUrl.replace(/#.*/, '');
   const baseUrl = resolveHttpUrl(baseReference, pageUrl) ?? pageUrl;
@@ -42,6 +43,12 @@ export function extractArticle(response: HttpResponse): ArticleContent | null {
     language: LANGUAGE_TAG_PATTERN.exec(article.lang ?? '')?.[0] ?? null,
     direction: article.dir === 'rtl' || isMostlyRightToLeft(text) ? 'rtl' : 'ltr',
   };
+}
+
+/** The longest text around a player is its comments or its cookie notice. */
+function isMediaPage(document: Document): boolean {
+  const type = document.querySelector('meta[property="og:type"]')?.getAttribute('content');
+  return /^(music|video)\b/.test(type ?? '');
 }
 
 /** Reading mode shows the title itself. Readability removes it only from `<h1>` and `<h2>`. */

@@ -171,6 +171,7 @@ describe('extractArticle', () => {
 
   it.each([
     ['an empty response', ''],
+    ['the page of a song', buildPage({ head: '<meta property="og:type" content="music.song">' })],
     ['a page with a few words', buildPage({ body: '<p>Sign in to continue.</p>' })],
     ['a page with over 50,000 elements', buildPage({ body: '<i>word </i>'.repeat(50_001) })],
   ])('finds no article in %s', (_, html) => {
