@@ -1,11 +1,13 @@
 import { MAX_IMAGES_PER_ARTICLE } from '@/constants/content-limits';
 import type { Article, ArticleBlock, DisplayedArticle } from '@/types/article';
 import type { SqlConnection } from '@/types/sql';
-import { removeDuplicates } from '@/utils/collections';
+import { removeDuplicates, splitIntoChunks } from '@/utils/collections';
 
 import { queueImages } from './image-repository';
 import { indexArticles } from './search-index-repository';
 import { getFirst } from './statements';
+
+const ARTICLES_PER_STATEMENT = 100;
 
 const ARTICLE_COLUMNS = [
   'itemId',
@@ -24,14 +26,14 @@ export async function saveArticles(
   sql: SqlConnection,
   articles: readonly Article[],
 ): Promise<void> {
-  const statement = `INSERT OR REPLACE INTO readable_texts (${ARTICLE_COLUMNS.join(', ')})
-    VALUES (${ARTICLE_COLUMNS.map(() => '?').join(', ')})`;
-  // For rows this large, one call each is faster than a batch that SQLite must parse as JSON.
-  for (const article of articles) {
-    const row = { ...article, blocks: JSON.stringify(article.blocks) };
+  // Rows this large are bound directly, because SQLite is slow to parse them out of a JSON batch.
+  const placeholders = `(${ARTICLE_COLUMNS.map(() => '?').join(', ')})`;
+  for (const chunk of splitIntoChunks(articles, ARTICLES_PER_STATEMENT)) {
+    const rows = chunk.map((article) => ({ ...article, blocks: JSON.stringify(article.blocks) }));
     await sql.run(
-      statement,
-      ARTICLE_COLUMNS.map((column) => row[column]),
+      `INSERT OR REPLACE INTO readable_texts (${ARTICLE_COLUMNS.join(', ')})
+       VALUES ${rows.map(() => placeholders).join(', ')}`,
+      rows.flatMap((row) => ARTICLE_COLUMNS.map((column) => row[column])),
     );
   }
   await indexArticles(sql, articles);

@@ -55,7 +55,7 @@ export async function readText(source: TextSource, reportProgress: ReportProgres
 }
 
 export function normalizeLineEndings(text: string): string {
-  return text.replace(/\r+\n|\r/g, '\n');
+  return text.replace(/\r\r?\n|\r/g, '\n');
 }
 
 function decodeChunk(decoder: InstanceType<typeof TextDecoder>, bytes: Uint8Array): string {

@@ -32,17 +32,18 @@ export interface CsvHeader {
 /** Returns the line, below any title rows, that names a URL column and the most known columns. */
 export function findCsvHeader(head: string): CsvHeader | null {
   const lines = normalizeLineEndings(head).split('\n', MAX_PREAMBLE_LINE_COUNT);
-  // Below the first link, a line that reads "URL" is data.
   const linkIndex = lines.findIndex((line) => LINK_LINE_PATTERN.test(line));
-  const candidates = lines
-    .slice(0, linkIndex < 0 ? undefined : linkIndex)
-    .flatMap((line, lineIndex) =>
-      CSV_DELIMITERS.map((delimiter) => {
-        const [cells = []] = Papa.parse<string[]>(line, { delimiter }).data;
-        return { lineIndex, delimiter, names: cells.map(normalizeName) };
-      }),
-    );
-  const headers = candidates.filter((header) => getColumnIndex(header, 'url') >= 0);
+  const candidates = lines.flatMap((line, lineIndex) =>
+    CSV_DELIMITERS.map((delimiter) => {
+      const [cells = []] = Papa.parse<string[]>(line, { delimiter }).data;
+      return { lineIndex, delimiter, names: cells.map(normalizeName) };
+    }),
+  );
+  const headers = candidates.filter((header) => {
+    // Below the first link, a line that only reads "URL" is part of a list.
+    const isBelowLink = linkIndex >= 0 && header.lineIndex >= linkIndex;
+    return getColumnIndex(header, 'url') >= 0 && countKnownNames(header) > (isBelowLink ? 1 : 0);
+  });
   return headers.sort((a, b) => countKnownNames(b) - countKnownNames(a))[0] ?? null;
 }
 

@@ -6,7 +6,7 @@ import { findCsvHeader } from './csv-header';
 
 const HEAD_BYTE_COUNT = 16 * 1024;
 
-export type SourceFormat =
+type SourceFormat =
   'zip' | 'binary' | 'backup' | 'pinboard' | 'html' | 'passwords' | 'csv' | 'list';
 
 export interface DetectedSource extends TextSource {

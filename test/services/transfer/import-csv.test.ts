@@ -63,6 +63,7 @@ A,https://example.com/a,"[""it's"", 'salt, pepper']",archive
     ['no final line ending', POCKET_CSV.trimEnd()],
     ['blank rows', POCKET_CSV.replaceAll('\n', '\n\n,,,,\n')],
     ['a title above the header', `My "best" links, 2020\n\n${POCKET_CSV}`],
+    ['a link above the header', `Source,https://pocket.example/\n${POCKET_CSV}`],
     ['a code fence', `\`\`\`csv\n${POCKET_CSV}\`\`\``],
     ['a repeated header', POCKET_CSV.replace('Second', 'title,url,time_added,tags,status\nSecond')],
     ['UTF-16', new Uint8Array(Buffer.from(`\uFEFF${POCKET_CSV}`, 'utf16le'))],
