@@ -2,7 +2,7 @@ import type { Item, ReminderItem } from '@/types/item';
 
 import { listJsonFields } from './statements';
 
-export const REMINDER_COLUMNS = [
+export const REPLAYED_COLUMNS = [
   'status',
   'reminderMode',
   'dueAt',
@@ -10,12 +10,11 @@ export const REMINDER_COLUMNS = [
   'reminderElapsedAt',
   'ignoredCount',
   'lastSurfacedAt',
-  'lastActedAt',
-  'createdAt',
 ] as const satisfies (keyof ReminderItem)[];
 
+const REMINDER_COLUMNS = ['id', ...REPLAYED_COLUMNS, 'lastActedAt', 'createdAt'] as const;
+
 const PLAIN_COLUMNS = [
-  'id',
   ...REMINDER_COLUMNS,
   'url',
   'canonicalUrl',
@@ -31,14 +30,16 @@ const PLAIN_COLUMNS = [
 
 export const ITEM_COLUMNS = [...PLAIN_COLUMNS, 'isTitleEdited'] as const;
 
+// The primary key yields this order. An ORDER BY inside the aggregate would sort for every item.
+const ITEM_TAGS = 'SELECT tagId FROM item_tags WHERE itemRowId = items.rowId ORDER BY sortIndex';
+
 const ITEM_FIELDS = `${listJsonFields('items', PLAIN_COLUMNS)},
   'isTitleEdited', json(iif(items.isTitleEdited, 'true', 'false')),
-  'tagIds', (SELECT json_group_array(tagId ORDER BY sortIndex)
-             FROM item_tags WHERE itemRowId = items.rowId)`;
+  'tagIds', (SELECT json_group_array(tagId) FROM (${ITEM_TAGS}))`;
 
 /** An expression for the current row of `items` as a `ReminderItem`. */
 export const REMINDER_ITEM_JSON = `json_object(
-  ${listJsonFields('items', ['id', ...REMINDER_COLUMNS])})`;
+  ${listJsonFields('items', REMINDER_COLUMNS)})`;
 
 /** An expression for the current row of `items` as an `Item`. */
 export const ITEM_JSON = `json_object(${ITEM_FIELDS})`;
@@ -50,5 +51,4 @@ export const ITEM_SUMMARY_JSON = `json_object(${ITEM_FIELDS},
   'imageFileName', (SELECT imageFileName FROM previews WHERE itemId = items.id),
   'bucket', (SELECT json_object('name', name, 'color', color, 'emoji', emoji)
              FROM buckets WHERE buckets.id = items.bucketId),
-  'tagNames', (SELECT json_group_array(name ORDER BY sortIndex)
-               FROM item_tags JOIN tags ON tags.id = tagId WHERE itemRowId = items.rowId))`;
+  'tagNames', (SELECT json_group_array((SELECT name FROM tags WHERE id = tagId)) FROM (${ITEM_TAGS})))`;

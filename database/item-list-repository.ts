@@ -1,14 +1,9 @@
 import { PAGE_SIZE, SHORT_READ_MINUTES, WORDS_PER_MINUTE } from '@/constants/limits';
 import type { InboxScope, ItemListCursor, ItemListQuery, ItemPage } from '@/types/item-list';
-import type { SqlConnection, SqlValue } from '@/types/sql';
+import type { SqlConnection } from '@/types/sql';
 
 import { getItemSummaries } from './item-repository';
-import { getColumn, getValue } from './statements';
-
-interface Condition {
-  clause: string;
-  parameters: SqlValue[];
-}
+import { type Condition, getColumn, getValue } from './statements';
 
 interface ListOrder {
   index: string;

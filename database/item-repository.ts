@@ -2,10 +2,10 @@ import type { Item, ItemPatch, ItemSummary } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
 
 import { ITEM_COLUMNS, ITEM_JSON, ITEM_SUMMARY_JSON } from './item-columns';
-import { indexItems } from './search-index-repository';
+import { indexArticles, indexItems } from './search-index-repository';
 import { getColumn, getJsonRows, insertRows, JSON_LIST, runBatch, updateRows } from './statements';
 
-const INDEXED_FIELDS: (keyof ItemPatch)[] = ['title', 'note', 'url', 'tagIds'];
+const TEXT_FIELDS: (keyof ItemPatch)[] = ['title', 'note', 'url'];
 
 const ITEMS_IN_ID_ORDER = `FROM json_each(?) AS ids
   CROSS JOIN items ON items.id = ids.value ORDER BY ids.key`;
@@ -60,7 +60,9 @@ export async function updateItems(
     );
     await insertItemTags(sql, items);
   }
-  if (fields.some((field) => INDEXED_FIELDS.includes(field))) await indexItems(sql, getIds(items));
+  const hasTextChanged = fields.some((field) => TEXT_FIELDS.includes(field));
+  if (hasTextChanged || fields.includes('tagIds')) await indexItems(sql, getIds(items));
+  if (hasTextChanged) await indexArticles(sql, getIds(items));
 }
 
 export function getItemIdsDeletedBefore(sql: SqlConnection, cutoff: string): Promise<string[]> {

@@ -1,7 +1,7 @@
 import type { Item, ReminderItem } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
 
-import { REMINDER_COLUMNS, REMINDER_ITEM_JSON } from './item-columns';
+import { REMINDER_ITEM_JSON, REPLAYED_COLUMNS } from './item-columns';
 import { getColumn, getJsonRows, getValue, JSON_LIST, updateRows } from './statements';
 
 export type CustomReminder = Pick<Item, 'id' | 'title' | 'note'> & { dueAt: string };
@@ -26,7 +26,7 @@ export function updateReminderItems(
   sql: SqlConnection,
   items: readonly ReminderItem[],
 ): Promise<void> {
-  return updateRows(sql, 'items', REMINDER_COLUMNS, items);
+  return updateRows(sql, 'items', REPLAYED_COLUMNS, items);
 }
 
 /** Returns the first `limit` active digest items that are due by `until`, in digest order. */

@@ -6,13 +6,14 @@ import { getSearchableUrl } from '@/utils/url';
 import { JSON_LIST, runBatch } from './statements';
 
 const INDEX_BATCH_SIZE = 2000;
+const ARTICLE_BATCH_SIZE = 100;
 
 interface SearchDocument {
   itemId: string;
   text: string;
 }
 
-/** Rebuilds the title and metadata entries of `itemIds`. Article entries are independent. */
+/** Rebuilds the title and metadata entries of `itemIds`. */
 export async function indexItems(sql: SqlConnection, itemIds: readonly string[]): Promise<void> {
   for (const batchIds of splitIntoChunks(itemIds, INDEX_BATCH_SIZE)) {
     const rows = await sql.getAll<{ id: string; title: string; url: string; details: string }>(
@@ -32,11 +33,24 @@ export async function indexItems(sql: SqlConnection, itemIds: readonly string[])
   }
 }
 
-export function indexArticles(
-  sql: SqlConnection,
-  articles: readonly SearchDocument[],
-): Promise<void> {
-  return replaceDocuments(sql, 'article_search', articles);
+/**
+ * Rebuilds the entries of those `itemIds` that have an article. An entry holds every field but the
+ * tags, so that tagging many items, or renaming a tag, does not index their articles again.
+ */
+export async function indexArticles(sql: SqlConnection, itemIds: readonly string[]): Promise<void> {
+  for (const batchIds of splitIntoChunks(itemIds, ARTICLE_BATCH_SIZE)) {
+    const rows = await sql.getAll<SearchDocument & { url: string }>(
+      `SELECT itemId, url, concat_ws(' ', title, note, text) AS text
+       FROM readable_texts JOIN items ON id = itemId
+       WHERE itemId IN ${JSON_LIST} ORDER BY items.rowId`,
+      [JSON.stringify(batchIds)],
+    );
+    const documents = rows.map(({ itemId, url, text }) => ({
+      itemId,
+      text: `${text} ${getSearchableUrl(url)}`,
+    }));
+    await replaceDocuments(sql, 'article_search', documents);
+  }
 }
 
 function replaceDocuments(

@@ -1,19 +1,21 @@
 import type { SearchCursor, SearchQuery, SearchTier } from '@/types/search';
-import type { SqlConnection, SqlValue } from '@/types/sql';
+import type { SqlConnection } from '@/types/sql';
 import { getSegments, getTokens } from '@/utils/search-text';
 
-import { JSON_LIST } from './statements';
+import { type Condition, JSON_LIST } from './statements';
+import { getTagSummaries } from './tag-repository';
+
+const TIERS: SearchTier[] = ['title', 'metadata', 'article', 'tagAndArticle'];
 
 export interface SearchHit extends SearchCursor {
   id: string;
 }
 
-/** Rows of `table` that match `expression` and satisfy `conditions`. */
+/** The rows of `table` that match the FTS5 `expression` and satisfy `conditions`. */
 interface TierQuery {
-  tier: SearchTier;
   table: string;
   expression: string;
-  conditions: { clause: string; parameters: SqlValue[] }[];
+  conditions: Condition[];
 }
 
 /** Returns up to `limit` hits after `cursor`: tier by tier, most recently added first. */
@@ -23,23 +25,23 @@ export async function findSearchHits(
   cursor: SearchCursor | null,
   limit: number,
 ): Promise<SearchHit[]> {
-  const tierQueries = buildTierQueries(getSegments(query.text));
-  const firstTierIndex = cursor ? tierQueries.findIndex(({ tier }) => tier === cursor.tier) : 0;
+  const segments = getSegments(query.text);
   let hits: SearchHit[] = [];
+  if (segments.length === 0) return hits;
 
-  for (const { tier, table, expression, conditions } of tierQueries.slice(firstTierIndex)) {
-    if (hits.length >= limit) break;
-    const allConditions = [...conditions, ...buildFilterConditions(query)];
-    const maxRowId = tier === cursor?.tier ? cursor.rowId : Number.MAX_SAFE_INTEGER;
+  for (const tier of TIERS.slice(cursor ? TIERS.indexOf(cursor.tier) : 0)) {
+    const tierQuery = hits.length < limit ? await buildTierQuery(sql, tier, segments) : null;
+    if (!tierQuery) break;
+    const conditions = [...buildFilterConditions(query), ...tierQuery.conditions];
     const rows = await sql.getAll<{ id: string; rowId: number }>(
-      `SELECT items.id, items.rowId FROM ${table}(?) AS hits
+      `SELECT items.id, items.rowId FROM ${tierQuery.table}(?) AS hits
        CROSS JOIN items ON items.rowId = hits.rowid
-       WHERE hits.rowid < ? AND ${allConditions.map(({ clause }) => clause).join(' AND ')}
+       WHERE hits.rowid < ? AND ${conditions.map(({ clause }) => clause).join(' AND ')}
        ORDER BY hits.rowid DESC LIMIT ?`,
       [
-        expression,
-        maxRowId,
-        ...allConditions.flatMap(({ parameters }) => parameters),
+        tierQuery.expression,
+        tier === cursor?.tier ? cursor.rowId : Number.MAX_SAFE_INTEGER,
+        ...conditions.flatMap(({ parameters }) => parameters),
         limit - hits.length,
       ],
     );
@@ -59,52 +61,98 @@ export async function getArticleTexts(
   return new Map(rows.map(({ itemId, text }) => [itemId, text]));
 }
 
-function buildTierQueries(segments: string[]): TierQuery[] {
-  if (segments.length === 0) return [];
-  // Longer words are rarer, so testing them first rejects a row sooner.
-  const terms = [...segments].sort((a, b) => b.length - a.length).map(buildMatchTerm);
-  const expression = terms.join(' AND ');
-
-  function excludeMatchesIn(table: string) {
-    return {
-      clause: `+hits.rowid NOT IN (SELECT rowid FROM ${table}(?))`,
-      parameters: [expression],
-    };
+async function buildTierQuery(
+  sql: SqlConnection,
+  tier: SearchTier,
+  segments: string[],
+): Promise<TierQuery | null> {
+  const expression = buildExpression(segments, 'AND');
+  switch (tier) {
+    case 'title':
+      return { table: 'title_search', expression, conditions: [] };
+    case 'metadata':
+      return {
+        table: 'metadata_search',
+        expression,
+        conditions: [excludeHits('title_search', expression)],
+      };
+    case 'article':
+      return {
+        table: 'article_search',
+        expression,
+        conditions: [excludeHits('metadata_search', expression)],
+      };
+    case 'tagAndArticle':
+      return segments.length > 1 ? buildTagAndArticleQuery(sql, segments) : null;
   }
-  const notInTitle = excludeMatchesIn('title_search');
-  const notInMetadata = excludeMatchesIn('metadata_search');
-  const notInArticle = excludeMatchesIn('article_search');
+}
 
-  const tierQueries: TierQuery[] = [
-    { tier: 'title', table: 'title_search', expression, conditions: [] },
-    { tier: 'metadata', table: 'metadata_search', expression, conditions: [notInTitle] },
-    { tier: 'article', table: 'article_search', expression, conditions: [notInMetadata] },
-  ];
-  if (terms.length === 1) return tierQueries;
-
-  const eachTermInEitherTable = terms.map((term) => ({
-    clause: `+hits.rowid IN
-      (SELECT rowid FROM metadata_search(?) UNION ALL SELECT rowid FROM article_search(?))`,
-    parameters: [term, term],
+/** Finds the items that need a tag for one word and the article for another. */
+async function buildTagAndArticleQuery(
+  sql: SqlConnection,
+  segments: string[],
+): Promise<TierQuery | null> {
+  const tags = (await getTagSummaries(sql)).map(({ id, name }) => ({
+    id,
+    tokens: getSegments(name).flatMap(getTokens),
   }));
-  return tierQueries.concat({
-    tier: 'mixed',
-    table: 'metadata_search',
-    expression: terms.join(' OR '),
-    conditions: [...eachTermInEitherTable, notInMetadata, notInArticle],
-  });
+  const words = segments.map((segment) => ({
+    segment,
+    tagIds: tags.filter(({ tokens }) => matchesTokens(segment, tokens)).map(({ id }) => id),
+  }));
+  const tagWords = words.filter(({ tagIds }) => tagIds.length > 0);
+  if (tagWords.length === 0) return null;
+
+  const otherSegments = words
+    .filter((word) => !tagWords.includes(word))
+    .map((word) => word.segment);
+  const hasTag = `EXISTS (SELECT 1 FROM item_tags WHERE itemRowId = hits.rowid AND +tagId IN ${JSON_LIST})`;
+  const expression = buildExpression(segments, 'AND');
+  return {
+    table: 'article_search',
+    expression:
+      otherSegments.length > 0
+        ? buildExpression(otherSegments, 'AND')
+        : buildExpression(segments, 'OR'),
+    conditions: [
+      { clause: hasTag, parameters: [JSON.stringify(tagWords.flatMap(({ tagIds }) => tagIds))] },
+      ...tagWords.map(({ segment, tagIds }) => ({
+        clause: `(${hasTag} OR +hits.rowid IN (SELECT rowid FROM article_search(?)))`,
+        parameters: [JSON.stringify(tagIds), buildExpression([segment], 'AND')],
+      })),
+      excludeHits('metadata_search', expression),
+      excludeHits('article_search', expression),
+    ],
+  };
+}
+
+function matchesTokens(segment: string, tokens: string[]): boolean {
+  return getTokens(segment).every((prefix) => tokens.some((token) => token.startsWith(prefix)));
 }
 
 /** Tokens never contain a double quote, so quoting leaves no typed character as query syntax. */
-function buildMatchTerm(segment: string): string {
-  const prefixes = getTokens(segment).map((token) => `"${token}"*`);
-  return `(${prefixes.join(' AND ')})`;
+function buildExpression(segments: string[], operator: 'AND' | 'OR'): string {
+  return segments
+    .map((segment) => getTokens(segment).map((token) => `"${token}"*`))
+    .map((prefixes) => `(${prefixes.join(' AND ')})`)
+    .join(` ${operator} `);
 }
 
-function buildFilterConditions({ status, bucketId }: SearchQuery): TierQuery['conditions'] {
-  return [
-    { clause: 'items.deletedAt IS NULL', parameters: [] },
-    ...(status === undefined ? [] : [{ clause: 'items.status = ?', parameters: [status] }]),
-    ...(bucketId === undefined ? [] : [{ clause: 'items.bucketId IS ?', parameters: [bucketId] }]),
-  ];
+function excludeHits(table: string, expression: string): Condition {
+  return { clause: `+hits.rowid NOT IN (SELECT rowid FROM ${table}(?))`, parameters: [expression] };
+}
+
+// A filter that few items pass is read from its index once, instead of from the row of each hit.
+function buildFilterConditions({ status, bucketId }: SearchQuery): Condition[] {
+  const conditions: Condition[] = [{ clause: 'items.deletedAt IS NULL', parameters: [] }];
+  if (status !== undefined) conditions.push({ clause: 'items.status = ?', parameters: [status] });
+  if (status === 'snoozed') {
+    const clause = `+hits.rowid IN (SELECT rowId FROM items WHERE status = 'snoozed' AND deletedAt IS NULL)`;
+    conditions.push({ clause, parameters: [] });
+  }
+  if (bucketId !== undefined) {
+    const clause = '+hits.rowid IN (SELECT rowId FROM items WHERE bucketId IS ?)';
+    conditions.push({ clause, parameters: [bucketId] });
+  }
+  return conditions;
 }

@@ -9,6 +9,12 @@ export const JSON_LIST = '(SELECT value FROM json_each(?))';
 /** Parses each row once. Reading columns straight from `json_each` parses it once per column. */
 const PARSED_ROWS = 'parsed AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))';
 
+/** A fragment of SQL with the values of its placeholders. */
+export interface Condition {
+  clause: string;
+  parameters: SqlValue[];
+}
+
 export async function getFirst<Row>(
   sql: SqlConnection,
   statement: string,
@@ -80,14 +86,18 @@ export function updateRows<Row extends { id: string }>(
   return runBatch(sql, ['id', ...columns], rows, statement);
 }
 
-/** Parses a statement whose rows are one JSON value each, which is faster than reading columns. */
+/** Parses a statement whose rows are one JSON value each. One string crosses to JavaScript. */
 export async function getJsonRows<Row>(
   sql: SqlConnection,
   statement: string,
   parameters?: SqlValue[],
 ): Promise<Row[]> {
-  const rows = await getColumn<string>(sql, statement, parameters);
-  return rows.map((row) => JSON.parse(row) as Row);
+  const rows = await getValue<string | null>(
+    sql,
+    `WITH result (json) AS (${statement}) SELECT group_concat(json) FROM result`,
+    parameters,
+  );
+  return JSON.parse(`[${rows ?? ''}]`) as Row[];
 }
 
 /** Builds the `json_object` arguments that copy `columns` of `table` under their own names. */

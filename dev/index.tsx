@@ -11,7 +11,7 @@ import { getPreviewState, updatePreviewState } from './stand-ins/preview-state';
 
 declare global {
   /** Lets browser tests and scripts arrange what the control panel cannot. */
-  var preview: { device: PreviewDevice; services: Services };
+  var preview: { device: PreviewDevice; services: Services; startTime: number };
 }
 
 async function startPreview(): Promise<void> {
@@ -24,7 +24,7 @@ async function startPreview(): Promise<void> {
   }
 
   const services = createServices(device);
-  globalThis.preview = { device, services };
+  globalThis.preview = { device, services, startTime: performance.now() };
   registerRootComponent(function App() {
     return <AppRoot services={services} />;
   });

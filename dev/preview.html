@@ -8,7 +8,6 @@
     <style>
       body {
         display: flex;
-        flex-wrap: wrap;
         justify-content: center;
         align-items: flex-start;
         margin: 0;
@@ -34,6 +33,7 @@
         text-align: center;
       }
       #panel {
+        display: none;
         width: 280px;
         padding: 24px;
       }
@@ -48,6 +48,11 @@
       #panel :is(textarea, p) {
         width: 100%;
         margin: 0;
+      }
+      @media (min-width: 800px) {
+        #panel {
+          display: block;
+        }
       }
       @media (min-width: 600px) {
         #root {

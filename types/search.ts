@@ -7,8 +7,8 @@ export interface SearchQuery {
   bucketId?: string | null;
 }
 
-/** Where the query's words were found, in ranking order. `mixed` spans metadata and article. */
-export type SearchTier = 'title' | 'metadata' | 'article' | 'mixed';
+/** Where the query's words were found, in ranking order. */
+export type SearchTier = 'title' | 'metadata' | 'article' | 'tagAndArticle';
 
 export interface SearchCursor {
   tier: SearchTier;

@@ -14,7 +14,7 @@ export default function TabsLayout() {
   const introduction = useIntroduction();
   return (
     <>
-      <View aria-hidden={introduction.isVisible} style={styles.home}>
+      <View collapsable={false} aria-hidden={introduction.isVisible} style={styles.home}>
         <Screen>
           <SelectionHeader>
             <HomeHeader />

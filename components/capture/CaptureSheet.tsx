@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { SAVE_FAILED_MESSAGE } from '@/hooks/run-action';
-import { replaceDraft } from '@/hooks/stores/capture-store';
+import { findDraft, replaceDraft } from '@/hooks/stores/capture-store';
 import { showOverlay, useOverlay } from '@/hooks/stores/overlay-store';
 import { useLinkMetadata } from '@/hooks/use-link-metadata';
 import { useSaveDraft } from '@/hooks/use-save-draft';
@@ -32,7 +32,8 @@ interface CaptureSheetProps {
 
 export function CaptureSheet({ initialDraft, onFinish }: CaptureSheetProps) {
   const { close } = useOverlay();
-  const [draft, setDraft] = useState(initialDraft);
+  // Android can remount the app, as for a font size change, while the store keeps the input.
+  const [draft, setDraft] = useState(() => findDraft(initialDraft.id) ?? initialDraft);
   const [tagInput, setTagInput] = useState('');
   const metadata = useLinkMetadata(draft.url);
   const saveDraft = useSaveDraft();

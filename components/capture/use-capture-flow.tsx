@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { navigateToItem } from '@/hooks/navigation';
-import { addDraft, removeDraft, useCaptureStore } from '@/hooks/stores/capture-store';
+import { addDraft, findDraft, removeDraft, useCaptureStore } from '@/hooks/stores/capture-store';
 import { showOverlay } from '@/hooks/stores/overlay-store';
 import { showSnackbar } from '@/hooks/stores/snackbar-store';
 import { useBackgroundEffect } from '@/hooks/use-app-visibility';
@@ -26,10 +26,9 @@ export function useIncomingShares(): void {
   const storedDrafts = useDeviceState().data?.captureDrafts;
 
   const restoreDrafts = useEffectEvent(() => {
-    const openIds = useCaptureStore.getState().drafts.map(({ id }) => id);
     for (const draft of storedDrafts ?? []) {
       // The sharing app is long gone, so there is nothing to return to.
-      if (!openIds.includes(draft.id)) void runCapture(services, { ...draft, source: 'manual' });
+      if (!findDraft(draft.id)) void runCapture(services, { ...draft, source: 'manual' });
     }
   });
 

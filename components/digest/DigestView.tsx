@@ -37,13 +37,13 @@ export function DigestView({ digest }: { digest: Digest }) {
             onPress={() => router.push('/review')}
           />
         </ListGroup>
-        <ItemSection label="Upcoming reminders" items={upcomingItems}>
-          {(item) => <ItemCard item={item} onPress={() => navigateToItem(item.id)} />}
-        </ItemSection>
         <ItemSection label="Handled" items={handledItems}>
           {(item) => (
             <ItemCard item={item} isBrief isDimmed onPress={() => navigateToItem(item.id)} />
           )}
+        </ItemSection>
+        <ItemSection label="Upcoming reminders" items={upcomingItems}>
+          {(item) => <ItemCard item={item} onPress={() => navigateToItem(item.id)} />}
         </ItemSection>
       </View>
     </ScreenScrollView>

@@ -12,7 +12,13 @@ const BUTTON_COLORS = { color: 'onSurfaceVariant', background: 'surfaceVariant' 
 export function HomeHeader() {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="appTitle" allowFontScaling={false} style={styles.title}>
+      <Text
+        role="heading"
+        variant="appTitle"
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={styles.title}
+      >
         Morrowmark
       </Text>
       <IconButton

@@ -16,12 +16,10 @@ const TAB_PADDING = 6;
 const MAX_DISPLAYED_COUNT = 99;
 const TIMING = { duration: TRANSITION_MS };
 
-type TabLayouts = Record<string, { x: number; width: number } | undefined>;
-
 export function HomeTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [layouts, setLayouts] = useState<TabLayouts>({});
+  const [tabWidths, setTabWidths] = useState<Record<string, number>>({});
   const digest = useDigest().data;
   const counts: Record<string, number> = {
     index: useInboxCount({ type: 'all' }, 'all'),
@@ -29,7 +27,9 @@ export function HomeTabBar({ state, descriptors, navigation }: BottomTabBarProps
   };
 
   const selectedName = state.routes[state.index]?.name ?? '';
-  const { x = 0, width = 0 } = layouts[selectedName] ?? {};
+  const widths = state.routes.map(({ name }) => tabWidths[name] ?? 0);
+  const x = widths.slice(0, state.index).reduce((sum, tabWidth) => sum + tabWidth, 0);
+  const width = widths[state.index] ?? 0;
   const indicatorStyle = useAnimatedStyle(
     () => ({
       left: withTiming(x + TAB_PADDING, TIMING),
@@ -61,7 +61,7 @@ export function HomeTabBar({ state, descriptors, navigation }: BottomTabBarProps
                 onPress={() => navigation.navigate(name)}
                 style={styles.tab}
                 onLayout={({ nativeEvent: { layout } }) =>
-                  setLayouts((current) => ({ ...current, [name]: layout }))
+                  setTabWidths((current) => ({ ...current, [name]: layout.width }))
                 }
               >
                 <Text variant="overline" color={color}>
@@ -84,9 +84,11 @@ export function HomeTabBar({ state, descriptors, navigation }: BottomTabBarProps
 
 const useStyles = createStylesHook((colors) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.xl - TAB_PADDING },
-  tabs: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.screenEdge - TAB_PADDING },
+  tabs: { flexGrow: 1, flexDirection: 'row' },
   tab: {
+    flexGrow: 1,
+    justifyContent: 'center',
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

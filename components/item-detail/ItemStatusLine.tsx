@@ -21,7 +21,7 @@ export function ItemStatusLine({ item }: { item: ItemSummary }) {
   const parts = [
     STATUS_LABELS[item.status],
     `Saved ${formatDate(new Date(item.createdAt))}`,
-    item.updatedAt !== item.createdAt && `Edited ${formatDate(new Date(item.updatedAt))}`,
+    item.updatedAt !== item.createdAt && `Updated ${formatDate(new Date(item.updatedAt))}`,
     item.archivedAt && `Finished ${formatDate(new Date(item.archivedAt))}`,
     previewLabels[item.previewState],
   ];

@@ -70,7 +70,7 @@ export function ItemCard(props: PropsWithChildren<ItemCardProps>) {
               )}
               {match?.snippet && (
                 <MarkedText
-                  variant="labelSmall"
+                  variant="bodySmall"
                   color="onSurfaceVariant"
                   numberOfLines={2}
                   {...match.snippet}

@@ -1,3 +1,5 @@
+import { useSharedValue } from 'react-native-reanimated';
+
 import { showOverlay } from '@/hooks/stores/overlay-store';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { useSelectableItem } from '@/hooks/use-selection';
@@ -16,6 +18,7 @@ export const ItemListCard = memoizeRow(function ItemListCard(props: {
   const { item, match } = props;
   const { archiveItems } = useItemActions();
   const selectable = useSelectableItem(item.id);
+  const swipeOffset = useSharedValue(0);
   const isOpen = item.status !== 'archived';
 
   function completeItem(): Promise<boolean> {
@@ -30,6 +33,7 @@ export const ItemListCard = memoizeRow(function ItemListCard(props: {
   return (
     <SwipeableRow
       item={item}
+      offset={swipeOffset}
       isEnabled={isOpen && !selectable.isSelecting}
       onComplete={completeItem}
       onSnooze={showSnoozeSheet}
@@ -39,6 +43,7 @@ export const ItemListCard = memoizeRow(function ItemListCard(props: {
         match={match}
         isSelected={selectable.isSelected}
         {...getSelectableProps(selectable, isOpen ? swipeActions : {})}
+        onPress={() => swipeOffset.get() === 0 && selectable.onPress()}
       />
     </SwipeableRow>
   );

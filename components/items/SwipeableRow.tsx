@@ -1,7 +1,12 @@
 import { type PropsWithChildren, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPACING } from '@/constants/spacing';
@@ -16,6 +21,8 @@ const TIMING = { duration: 150 };
 
 interface SwipeableRowProps {
   item: ItemSummary;
+  /** The card's horizontal offset. While it is not 0, a press belongs to the swipe. */
+  offset: SharedValue<number>;
   isEnabled: boolean;
   /** Resolves with whether the item was completed; if not, the row returns. */
   onComplete: () => Promise<boolean>;
@@ -24,9 +31,8 @@ interface SwipeableRowProps {
 
 /** Swipe right to complete, left to snooze. */
 export function SwipeableRow(props: PropsWithChildren<SwipeableRowProps>) {
-  const { item, isEnabled, onComplete, onSnooze, children } = props;
+  const { item, offset, isEnabled, onComplete, onSnooze, children } = props;
   const playTick = useHapticTick();
-  const offset = useSharedValue(0);
   const heightFraction = useSharedValue(1);
   const size = useSharedValue({ width: 0, height: 0 });
 

@@ -71,12 +71,12 @@ export function DateTimeSheet({
           />
         ))}
       </ChipRow>
+      <TimePicker time={selection.time} onChange={(time) => setSelection({ ...selection, time })} />
       <Calendar
         localDate={selection.localDate}
         minDate={getLocalDate(context.now)}
         onChange={(localDate) => setSelection((current) => ({ ...current, localDate }))}
       />
-      <TimePicker time={selection.time} onChange={(time) => setSelection({ ...selection, time })} />
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import { StartupGate } from './StartupGate';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
   const [queryClient] = useState(createQueryClient);
+  const { reportUserActivity } = services.previews;
 
   // Every write refreshes the screens this way, whether or not a screen started it.
   useEffect(
@@ -23,7 +24,8 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <GestureHandlerRootView>
-          <SafeAreaProvider>
+          {/* Article extraction blocks the thread, so it waits for a pause in touches. */}
+          <SafeAreaProvider onTouchStart={reportUserActivity} onTouchMove={reportUserActivity}>
             <KeyboardProvider>
               <StartupGate>{children}</StartupGate>
             </KeyboardProvider>

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { RADII, SPACING } from '@/constants/spacing';
@@ -32,7 +31,6 @@ function ConfirmDialog(props: Confirmation & { onConfirm: () => void }) {
   const fadeStyle = useOverlayFadeStyle();
   const { close, isClosing } = useOverlay();
   useBackHandler(!isClosing, close);
-  useEffect(() => Keyboard.dismiss(), []);
 
   function handleConfirm(): void {
     onConfirm();

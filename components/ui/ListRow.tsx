@@ -22,7 +22,11 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
 
 export function ListRow(props: ListRowProps) {
   const { label, icon, tone, description, value, accessory, onPress, ...accessibility } = props;
-  const chevron = onPress && <Icon name="chevron-right" size={16} color="onSurfaceVariant" />;
+  const chevron = onPress && (
+    <View style={styles.chevron}>
+      <Icon name="chevron-right" size={16} color="onSurfaceVariant" />
+    </View>
+  );
   const content = (
     <>
       {icon && <IconDisc icon={icon} tone={tone} />}
@@ -76,8 +80,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
-    marginEnd: -SPACING.sm,
   },
   labels: { maxWidth: '100%', gap: 2 },
+  chevron: { marginStart: -SPACING.sm },
   value: { maxWidth: '100%' },
 });

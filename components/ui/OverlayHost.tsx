@@ -3,18 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { OverlayContext, useOverlayStore } from '@/hooks/stores/overlay-store';
 
-/** Renders sheets and dialogs above `children`. Only the topmost layer is reachable. */
+/**
+ * Renders sheets and dialogs above `children`. Only the topmost layer is reachable. No layer is
+ * collapsable, because hiding a flattened view would move its children and drop their focus.
+ */
 export function OverlayHost({ children }: PropsWithChildren) {
   const overlays = useOverlayStore((state) => state.overlays);
   const topOverlay = overlays.filter((overlay) => !overlay.isClosing).at(-1);
   return (
     <>
-      <View aria-hidden={topOverlay !== undefined} style={styles.content}>
+      <View collapsable={false} aria-hidden={topOverlay !== undefined} style={styles.content}>
         {children}
       </View>
       {overlays.map((overlay) => (
         <View
           key={overlay.id}
+          collapsable={false}
           aria-hidden={overlay !== topOverlay}
           style={[StyleSheet.absoluteFill, overlay.isClosing && styles.closing]}
         >

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/spacing';
 
 import { useBottomClearance } from './AddButton';
+import { ListCell } from './ListCell';
 import { QueryView } from './QueryView';
 
 /** A plain query serves a list that has one page. */
@@ -59,6 +60,7 @@ export function PagedList<Row>(props: PagedListProps<Row>) {
               renderItem={({ item, index }) => (
                 <View style={styles.row}>{renderRow(item, rows[index - 1])}</View>
               )}
+              CellRendererComponent={ListCell}
               ListHeaderComponent={header}
               onEndReached={loadNextPage}
               onEndReachedThreshold={1.5}

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -52,9 +52,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   useBackHandler(!isClosing, handleClose);
 
   useEffect(() => {
-    if (!isClosing) return;
-    Keyboard.dismiss();
-    sheetRef.current?.forceClose({ duration: TRANSITION_MS });
+    if (isClosing) sheetRef.current?.forceClose({ duration: TRANSITION_MS });
   }, [isClosing]);
 
   const bodyStyle = {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { RADII, SPACING, TRANSITION_MS } from '@/constants/spacing';
+import { RADII, TRANSITION_MS } from '@/constants/spacing';
 import { createStylesHook } from '@/hooks/use-theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
@@ -39,7 +39,6 @@ const useStyles = createStylesHook((colors) => ({
   track: {
     width: 48,
     padding: 2,
-    marginStart: SPACING.sm,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm },
 });

@@ -59,9 +59,9 @@ CREATE TABLE item_tags (
   itemRowId INTEGER NOT NULL REFERENCES items (rowId) ON DELETE CASCADE,
   tagId TEXT NOT NULL REFERENCES tags (id) ON DELETE CASCADE,
   sortIndex INTEGER NOT NULL,
-  PRIMARY KEY (itemRowId, tagId)
+  PRIMARY KEY (itemRowId, sortIndex)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX item_tags_by_tag ON item_tags (tagId, itemRowId);
+CREATE UNIQUE INDEX item_tags_by_tag ON item_tags (tagId, itemRowId);
 
 CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
 CREATE TABLE device_state (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;

@@ -5,6 +5,10 @@ import type { CaptureDraft } from '@/types/capture';
 /** The drafts of the open capture sheets, oldest first. */
 export const useCaptureStore = create<{ drafts: CaptureDraft[] }>(() => ({ drafts: [] }));
 
+export function findDraft(draftId: string): CaptureDraft | undefined {
+  return useCaptureStore.getState().drafts.find(({ id }) => id === draftId);
+}
+
 export function addDraft(draft: CaptureDraft): void {
   useCaptureStore.setState(({ drafts }) => ({ drafts: [...drafts, draft] }));
 }

@@ -1,4 +1,5 @@
 import { createContext, type ReactElement, use } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { TRANSITION_MS } from '@/constants/spacing';
@@ -21,8 +22,11 @@ let lastOverlayId = 0;
 /** Shows a sheet or dialog above the app. Resolves as soon as it starts to close. */
 export function showOverlay(element: ReactElement): Promise<void> {
   const id = ++lastOverlayId;
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     function closeOverlay(): void {
+      if (!isOpen(id)) return;
+      Keyboard.dismiss();
       updateOverlays((overlays) =>
         overlays.map((overlay) => (overlay.id === id ? { ...overlay, isClosing: true } : overlay)),
       );
@@ -47,6 +51,12 @@ export function useOverlay(): Overlay {
 
 export function useHasOpenOverlay(): boolean {
   return useOverlayStore(({ overlays }) => overlays.some((overlay) => !overlay.isClosing));
+}
+
+function isOpen(overlayId: number): boolean {
+  return useOverlayStore
+    .getState()
+    .overlays.some(({ id, isClosing }) => id === overlayId && !isClosing);
 }
 
 function updateOverlays(update: (overlays: Overlay[]) => Overlay[]): void {

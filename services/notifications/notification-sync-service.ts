@@ -11,7 +11,7 @@ import type { Unsubscribe } from '@/utils/event-emitter';
 import { addCalendarDays, getLocalDate, getLocalInstant } from '@/utils/local-time';
 
 import { applyElapsedEvents, type CurrentSchedule } from '../reminders/apply-elapsed-events';
-import { loadReminderState } from '../reminders/load-reminder-state';
+import { loadProjectionState } from '../reminders/load-reminder-state';
 import { applyQuietHours } from '../reminders/quiet-hours';
 import { listRunSlots } from '../reminders/run-slots';
 import type { ServiceContext } from '../service-context';
@@ -28,7 +28,7 @@ export function createNotificationSyncService(context: ServiceContext) {
   async function loadPlan(sql: SqlConnection) {
     const schedule = await applyElapsedEvents(sql, clock);
     const horizon = getPlanningHorizon(schedule.now);
-    const state = await loadReminderState(sql, schedule, horizon, 'projection');
+    const state = await loadProjectionState(sql, schedule, horizon);
     const reminders = await getCustomReminders(sql, notifier.pendingLimit + 1);
     return {
       hasChanges: schedule.hasChanges,

@@ -32,7 +32,7 @@ export function planNotifications(
   now: Date,
   pendingLimit: number,
 ): PlannedNotification[] {
-  const { settings } = state.cursor;
+  const { settings } = state;
   const runNotifications = processElapsedEvents(state, getPlanningHorizon(now))
     .runs.filter((run) => run.itemIds.length > 0)
     .map(buildRunNotification);

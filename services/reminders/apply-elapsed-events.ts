@@ -13,7 +13,7 @@ import type { Settings } from '@/types/settings';
 import type { SqlConnection } from '@/types/sql';
 
 import { getDueFields, getNextDigestDate, getNextDigestTime } from './digest-times';
-import { loadReminderState } from './load-reminder-state';
+import { loadReplayState } from './load-reminder-state';
 import { processElapsedEvents } from './process-elapsed-events';
 import { getDigestRunTime, type ReplayCursor } from './run-slots';
 
@@ -43,9 +43,7 @@ export async function applyElapsedEvents(
   const hasDigestTimeChanged = digestTimeKey !== deviceState.digestTimeKey;
   if (hasDigestTimeChanged) await moveToCurrentDigestTime(sql, cursor);
 
-  const state = await loadReminderState(sql, cursor, now, 'replay');
-  const { items, runs } = processElapsedEvents(state, now);
-  const changedItems = items.filter((item, index) => item !== state.items[index]);
+  const { changedItems, runs } = processElapsedEvents(await loadReplayState(sql, cursor, now), now);
   await updateReminderItems(sql, changedItems);
   await insertRuns(sql, runs);
 

@@ -11,10 +11,11 @@ import {
 import { type DigestSchedule, getDueFields, getInitialDueAt } from './digest-times';
 import { applyQuietHours } from './quiet-hours';
 import { getReviewCriteria, isDueForReview } from './review-rules';
-import { listRunSlots, type ReplayCursor, type RunSlot } from './run-slots';
+import type { RunSlot } from './run-slots';
 
-export interface ReminderState {
-  cursor: ReplayCursor;
+export interface ReminderState extends DigestSchedule {
+  /** The unprocessed digests and reviews, in time order. */
+  slots: RunSlot[];
   /** At least the items that the events can affect. */
   items: ReminderItem[];
   /** The items of the latest daily run. */
@@ -22,27 +23,27 @@ export interface ReminderState {
 }
 
 export interface ReplayResult {
-  /** In the order of `ReminderState.items`. An unaffected item keeps its identity. */
-  items: ReminderItem[];
+  changedItems: ReminderItem[];
   runs: DigestRun[];
 }
 
-/** Processes every snooze expiry, reminder, digest and review up to `now`, in time order. */
+/** Processes the runs of `state`, and every snooze expiry and reminder up to `now`, in order. */
 export function processElapsedEvents(state: ReminderState, now: Date): ReplayResult {
-  const { settings } = state.cursor;
-  const items = new Map(state.items.map((item) => [item.id, item]));
+  const { settings } = state;
+  const items = state.items.map((item) => ({ ...item }));
+  const changedItems = new Set<ReminderItem>();
   const runs: DigestRun[] = [];
-  let { lastDigestDate } = state.cursor;
-  let { surfacedItemIds } = state;
+  let { lastDigestDate } = state;
+  let surfacedItems = items.filter((item) => state.surfacedItemIds.includes(item.id));
 
   function updateItem(item: ReminderItem, patch: Partial<ReminderItem>): void {
-    items.set(item.id, { ...item, ...patch });
+    changedItems.add(Object.assign(item, patch));
   }
 
   // Timers do not affect each other, so only their order relative to the runs matters.
   function processTimers(until: Date): void {
     const untilInstant = until.toISOString();
-    for (const item of items.values()) {
+    for (const item of items) {
       const hasTimer = item.status === 'snoozed' || item.reminderMode === 'custom';
       if (!hasTimer || item.dueAt === null || item.dueAt > untilInstant) continue;
       const patch = getTimerPatch(item, new Date(item.dueAt), until, { settings, lastDigestDate });
@@ -51,41 +52,39 @@ export function processElapsedEvents(state: ReminderState, now: Date): ReplayRes
   }
 
   function processDigest(slot: RunSlot): void {
-    for (const itemId of surfacedItemIds) {
-      const item = items.get(itemId);
-      if (!item || !isAwaitingAction(item)) continue;
-      updateItem(item, { ignoredCount: item.ignoredCount + 1, ...getDueFields(slot.runAt) });
+    const dueFields = getDueFields(slot.runAt);
+    for (const item of surfacedItems.filter(isAwaitingAction)) {
+      updateItem(item, { ignoredCount: item.ignoredCount + 1, ...dueFields });
     }
     const runAt = slot.runAt.toISOString();
-    const selectedItems = [...items.values()]
-      .filter((item) => isDueForDigest(item, runAt))
+    // Sorting in place leaves the next run almost nothing to reorder.
+    surfacedItems = items
       .sort(compareByDigestOrder)
+      .filter((item) => isDueForDigest(item, runAt))
       .slice(0, settings.digestMax);
-    for (const item of selectedItems) {
+    for (const item of surfacedItems) {
       updateItem(item, { lastSurfacedAt: runAt, reminderElapsedAt: null });
     }
-    const run = buildRun(slot, selectedItems);
-    runs.push(run);
-    surfacedItemIds = run.itemIds;
-    lastDigestDate = run.localDate;
+    runs.push(buildRun(slot, surfacedItems));
+    lastDigestDate = slot.localDate;
   }
 
   function processReview(slot: RunSlot): void {
     const criteria = getReviewCriteria(slot.runAt);
-    const reviewItems = [...items.values()]
+    const reviewItems = items
       .filter((item) => isDueForReview(item, criteria))
       .sort(compareByAge)
       .slice(0, REVIEW_ROUND_SIZE);
     if (reviewItems.length > 0) runs.push(buildRun(slot, reviewItems));
   }
 
-  for (const slot of listRunSlots(state.cursor, now)) {
+  for (const slot of state.slots) {
     processTimers(slot.runAt);
     if (slot.kind === 'daily') processDigest(slot);
     else processReview(slot);
   }
   processTimers(now);
-  return { items: [...items.values()], runs };
+  return { changedItems: [...changedItems], runs };
 }
 
 /** A snooze ends at `dueAt`, but quiet hours can hold its reminder back past `until`. */

@@ -13,7 +13,7 @@ export function createSearchService({ database }: ServiceContext) {
       const hits = await findSearchHits(sql, query, cursor, PAGE_SIZE);
       const itemIds = hits.map((hit) => hit.id);
       const articleHitIds = hits
-        .filter(({ tier }) => tier === 'article' || tier === 'mixed')
+        .filter(({ tier }) => tier === 'article' || tier === 'tagAndArticle')
         .map((hit) => hit.id);
       const articleTexts = await getArticleTexts(sql, articleHitIds);
       const segments = getSegments(query.text);

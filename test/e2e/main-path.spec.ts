@@ -35,13 +35,13 @@ test('Save does not wait for a slow page', async ({ page, baseURL }) => {
 test('the library survives a reload on a deep route', async ({ page }) => {
   await openPreview(page);
   await page.getByRole('button', { name: /^Linen and oak/ }).click();
-  await page.getByLabel('Note').fill('Bought the other one');
-  await page.getByLabel('Note').blur();
-  await expect(page.getByText(/Edited 12 Jan/)).toBeVisible();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Bought the other one');
+  await page.getByRole('textbox', { name: 'Note' }).blur();
+  await expect(page.getByText(/Updated 12 Jan/)).toBeVisible();
 
   await page.reload();
 
-  await expect(page.getByLabel('Note')).toHaveValue('Bought the other one');
+  await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue('Bought the other one');
 });
 
 test('a reset leads to the first run of a fresh install', async ({ page }) => {

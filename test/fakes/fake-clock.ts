@@ -1,7 +1,5 @@
 import type { Clock } from '@/types/device';
 
-export type FakeClock = ReturnType<typeof createFakeClock>;
-
 export function createFakeClock(startTime: Date) {
   const timers = new Set<{ fireAt: Date; callback: () => void }>();
   let now = startTime;

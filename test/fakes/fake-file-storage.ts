@@ -1,7 +1,5 @@
 import type { FileStorage, ImageStorage, StorageDirectory } from '@/types/files';
 
-export type FakeFileStorage = ReturnType<typeof createFakeFileStorage>;
-
 export function createFakeFileStorage() {
   const directories: Record<StorageDirectory, Map<string, Uint8Array[]>> = {
     images: new Map(),

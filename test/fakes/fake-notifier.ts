@@ -10,8 +10,6 @@ import { createBufferedEvents } from './buffered-events';
 
 const IOS_PENDING_LIMIT = 60;
 
-export type FakeNotifier = ReturnType<typeof createFakeNotifier>;
-
 /** Behaves as iOS does. A pending notification is delivered once the clock reaches its time. */
 export function createFakeNotifier(clock: Clock, pendingLimit = IOS_PENDING_LIMIT) {
   const pending = new Map<string, PlannedNotification>();

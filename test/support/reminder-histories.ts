@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Settings } from '@/types/settings';
 

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 /** Presses the centre of `target` and moves by the offset, leaving the button down. */
-export async function startDrag(target: Locator, offsetX: number, offsetY: number): Promise<void> {
+async function startDrag(target: Locator, offsetX: number, offsetY: number): Promise<void> {
   const page = target.page();
   await target.hover();
   const { x = 0, y = 0, width = 0, height = 0 } = (await target.boundingBox()) ?? {};

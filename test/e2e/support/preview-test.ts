@@ -5,6 +5,9 @@ import type { PreviewState } from '@/dev/stand-ins/preview-state';
 /** A Tuesday afternoon in London. */
 const START_TIME = new Date('2027-01-12T14:20:00Z');
 
+/** The phone's HTTP client sets this header, which a browser reserves. */
+const RESERVED_HEADER_MESSAGE = 'Refused to set unsafe header "User-Agent"';
+
 export { expect };
 
 /** Fails on any console error or warning, uncaught error, or request to an outside host. */
@@ -15,7 +18,9 @@ export const test = baseTest.extend<{ expectedConsolePattern: RegExp | null; con
       const problems: string[] = [];
       page.on('pageerror', (error) => problems.push(String(error.stack)));
       page.on('console', (message) => {
-        const isProblem = ['error', 'warning'].includes(message.type());
+        const isProblem =
+          ['error', 'warning'].includes(message.type()) &&
+          message.text() !== RESERVED_HEADER_MESSAGE;
         if (isProblem && !expectedConsolePattern?.test(message.text()))
           problems.push(message.text());
       });

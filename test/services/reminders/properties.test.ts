@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getNotifiedItemId } from '@/services/notifications/notification-ids';
 import { getShiftedTimeOfDay } from '@/services/reminders/quiet-hours';

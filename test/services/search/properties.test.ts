@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestApp, type TestApp } from '@/test/support/create-test-app';
 import { saveArticleText } from '@/test/support/save-article';
