@@ -38,6 +38,8 @@ const STORED_VALUE_QUERIES = {
 
 const SEARCH_TABLES = ['title_search', 'metadata_search', 'article_search'];
 const DEFAULT_AUTOMERGE = 4;
+/** With the default of 16, restoring 10,000 articles merges each word twice instead of once. */
+const MAX_ARTICLE_SEGMENT_COUNT = 32;
 
 /** Returns those of `values` that are stored. */
 export async function getStoredValues(
@@ -58,6 +60,10 @@ export async function runBulkWrite<Result>(
   task: () => Promise<Result>,
 ): Promise<Result> {
   await setAutomerge(sql, 0);
+  // This stays set: lowering it would force a long merge on the next write.
+  await sql.run(
+    `INSERT INTO article_search (article_search, rank) VALUES ('crisismerge', ${MAX_ARTICLE_SEGMENT_COUNT})`,
+  );
   const result = await task();
   await setAutomerge(sql, DEFAULT_AUTOMERGE);
   return result;
