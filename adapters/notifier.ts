@@ -54,7 +54,7 @@ export function createNotifier(): Notifier {
         content: {
           title,
           body,
-          sound: 'default',
+          sound: true,
           // The time travels in data, because each platform reports a trigger in its own form.
           data: { route, fireAt: fireAt.toISOString() },
           ...(kind === 'item' ? { categoryIdentifier: ITEM_CATEGORY } : {}),

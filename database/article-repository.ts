@@ -36,7 +36,10 @@ export async function saveArticles(
       rows.flatMap((row) => ARTICLE_COLUMNS.map((column) => row[column])),
     );
   }
-  await indexArticles(sql, articles);
+  await indexArticles(
+    sql,
+    articles.map(({ itemId }) => itemId),
+  );
   await queueImages(sql, articles.flatMap(getOfflineImages));
 }
 

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { createDateLabels, type DateLabels } from '@/utils/date-labels';
-import { getLocalDate, getLocalInstant } from '@/utils/local-time';
+import { getLocalDate, getLocalNoon } from '@/utils/local-time';
 
 import { useServices } from './use-services';
 
@@ -12,6 +12,6 @@ export function useDateLabels(): DateLabels {
   const today = useSyncExternalStore(database.subscribeToChanges, getToday);
   return useMemo(() => {
     const { uses24HourClock } = device.getCalendarPreferences();
-    return createDateLabels(getLocalInstant(today, '12:00'), uses24HourClock);
+    return createDateLabels(getLocalNoon(today), uses24HourClock);
   }, [device, today]);
 }

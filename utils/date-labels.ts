@@ -2,9 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-import { getLocalInstant } from './local-time';
+import { DAYS_PER_WEEK, getLocalInstant } from './local-time';
 
-const DAYS_PER_WEEK = 7;
 const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export type DateLabels = ReturnType<typeof createDateLabels>;

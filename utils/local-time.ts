@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 
+export const DAYS_PER_WEEK = 7;
 const MINUTES_PER_DAY = 24 * 60;
 
 /** Returns the `yyyy-MM-dd` date of `instant` in the device's time zone. */
@@ -19,9 +20,13 @@ export function getLocalInstant(localDate: string, time: string): Date {
   return new Date(year, month - 1, day, 0, getMinuteOfDay(time));
 }
 
+/** Stands for a whole date. Noon always exists, whereas some time zones skip midnight. */
+export function getLocalNoon(localDate: string): Date {
+  return getLocalInstant(localDate, '12:00');
+}
+
 export function addCalendarDays(localDate: string, dayCount: number): string {
-  // Noon exists on every date, whereas midnight is skipped in some time zones.
-  return getLocalDate(addDays(getLocalInstant(localDate, '12:00'), dayCount));
+  return getLocalDate(addDays(getLocalNoon(localDate), dayCount));
 }
 
 /** Converts an `HH:mm` time to minutes after midnight. */

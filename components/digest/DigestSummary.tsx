@@ -7,7 +7,7 @@ import { useActionContext } from '@/hooks/use-digest';
 import { useUpdateSettings } from '@/hooks/use-settings';
 import type { Digest } from '@/services/digest/digest-service';
 import { getNextDigestTime } from '@/services/reminders/digest-times';
-import { getLocalInstant } from '@/utils/local-time';
+import { getLocalNoon } from '@/utils/local-time';
 import { formatCount } from '@/utils/text';
 
 import { Banner } from '../ui/Banner';
@@ -49,7 +49,7 @@ export function DigestSummary({ digest }: { digest: Digest }) {
   }
   return (
     <View style={styles.summary}>
-      <SectionLabel>{format(getLocalInstant(run.localDate, '12:00'), 'EEEE d MMMM')}</SectionLabel>
+      <SectionLabel>{format(getLocalNoon(run.localDate), 'EEEE d MMMM')}</SectionLabel>
       <View style={styles.heading}>
         <Text role="heading" variant="headline">
           {`${formatCount(pendingItems.length, 'item')} to revisit`}

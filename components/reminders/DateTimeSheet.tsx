@@ -73,9 +73,10 @@ export function DateTimeSheet({
       </ChipRow>
       <TimePicker time={selection.time} onChange={(time) => setSelection({ ...selection, time })} />
       <Calendar
+        key={selection.localDate.slice(0, 'yyyy-MM'.length)}
         localDate={selection.localDate}
-        minDate={getLocalDate(context.now)}
-        onChange={(localDate) => setSelection((current) => ({ ...current, localDate }))}
+        today={getLocalDate(context.now)}
+        onChange={(localDate) => setSelection({ ...selection, localDate })}
       />
     </Sheet>
   );

@@ -1,65 +1,111 @@
-import { addHours } from 'date-fns/addHours';
-import { useMemo } from 'react';
-import DateTimePicker from 'react-native-ui-datepicker';
+import type { Day } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { getWeeksInMonth } from 'date-fns/getWeeksInMonth';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/spacing';
-import { TEXT_VARIANTS } from '@/constants/typography';
 import { useServices } from '@/hooks/use-services';
 import { createStylesHook } from '@/hooks/use-theme';
-import { getLocalDate, getLocalInstant } from '@/utils/local-time';
+import { DAYS_PER_WEEK, getLocalDate, getLocalNoon } from '@/utils/local-time';
 
 import { Card } from './Card';
-import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-const HEIGHT = 264;
-const ARROWS = {
-  IconPrev: <Icon name="chevron-left" color="primary" />,
-  IconNext: <Icon name="chevron-right" color="primary" />,
-};
-
+/** Dates are `yyyy-MM-dd`. Those before `today` cannot be chosen. */
 interface CalendarProps {
-  /** `yyyy-MM-dd`, as is `minDate`. */
   localDate: string;
-  minDate: string;
+  today: string;
   onChange: (localDate: string) => void;
 }
 
-export function Calendar({ localDate, minDate, onChange }: CalendarProps) {
-  const { card, ...styles } = useStyles();
-  const { firstWeekday } = useServices().device.getCalendarPreferences();
-  // The library returns to the selected month whenever one of these changes identity.
-  const date = useMemo(() => getLocalInstant(localDate, '12:00'), [localDate]);
-  const firstDate = useMemo(() => getLocalInstant(minDate, '00:00'), [minDate]);
+/** Key it by the month of `localDate`, so that it follows a date chosen elsewhere. */
+export function Calendar({ localDate, today, onChange }: CalendarProps) {
+  const styles = useStyles();
+  const weekStartsOn = useServices().device.getCalendarPreferences().firstWeekday as Day;
+  const [month, setMonth] = useState(() => startOfMonth(getLocalNoon(localDate)));
+  const firstDay = startOfWeek(month, { weekStartsOn });
+  const dayCount = getWeeksInMonth(month, { weekStartsOn }) * DAYS_PER_WEEK;
+  const days = Array.from({ length: dayCount }, (_, index) => addDays(firstDay, index));
+
+  function renderDay(day: Date) {
+    const date = getLocalDate(day);
+    if (!isSameMonth(day, month)) return <View key={date} style={styles.cell} />;
+    const isSelected = date === localDate;
+    return (
+      <Touchable
+        key={date}
+        role="radio"
+        aria-label={format(day, 'EEEE d MMMM')}
+        aria-checked={isSelected}
+        disabled={date < today}
+        onPress={() => onChange(date)}
+        style={[
+          styles.cell,
+          styles.day,
+          date === today && styles.today,
+          isSelected && styles.selected,
+        ]}
+      >
+        <Text
+          variant={isSelected ? 'button' : 'body'}
+          color={isSelected ? 'onPrimary' : 'onSurface'}
+        >
+          {day.getDate()}
+        </Text>
+      </Touchable>
+    );
+  }
 
   return (
-    <Card style={card}>
-      <DateTimePicker
-        mode="single"
-        date={date}
-        minDate={firstDate}
-        firstDayOfWeek={firstWeekday}
-        containerHeight={HEIGHT}
-        components={ARROWS}
-        styles={styles}
-        disableMonthPicker
-        disableYearPicker
-        // The library reports midnight, which a daylight saving change can put on the day before.
-        onChange={(selection) => onChange(getLocalDate(addHours(Number(selection.date), 12)))}
-      />
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          color="primary"
+          isDisabled={getLocalDate(month) <= today}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <Text variant="cardTitle" aria-live="polite">
+          {format(month, 'MMMM yyyy')}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          color="primary"
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </View>
+      <View aria-hidden style={styles.grid}>
+        {days.slice(0, DAYS_PER_WEEK).map((day) => (
+          <View key={day.getDay()} style={styles.cell}>
+            <Text variant="caption" color="onSurfaceVariant">
+              {format(day, 'EEEEEE')}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label="Date" style={styles.grid}>
+        {days.map(renderDay)}
+      </View>
     </Card>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
-  month_selector_label: { ...TEXT_VARIANTS.cardTitle, color: colors.onSurface },
-  year_selector_label: { ...TEXT_VARIANTS.cardTitle, color: colors.onSurface },
-  button_prev: { padding: SPACING.md },
-  button_next: { padding: SPACING.md },
-  weekday_label: { ...TEXT_VARIANTS.caption, color: colors.onSurfaceVariant },
-  day: { borderRadius: RADII.card },
-  day_label: { ...TEXT_VARIANTS.bodySmall, color: colors.onSurface },
-  disabled_label: { opacity: 0.35 },
+  card: { gap: SPACING.xs, padding: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '14.28%', alignItems: 'center', justifyContent: 'center' },
+  day: { minHeight: 44, borderRadius: RADII.card },
+  today: { backgroundColor: colors.surfaceContainer },
   selected: { backgroundColor: colors.primary },
-  selected_label: { ...TEXT_VARIANTS.button, color: colors.onPrimary },
 }));

@@ -27,7 +27,6 @@ interface TimePickerProps {
   onChange: (time: string) => void;
 }
 
-/** The calendar library's own wheels swap 12 AM and 12 PM, and a screen reader cannot turn them. */
 export function TimePicker({ time, presets = DEFAULT_PRESETS, onChange }: TimePickerProps) {
   const { uses24HourClock, formatTimeOfDay } = useDateLabels();
   const minuteOfDay = getMinuteOfDay(time);

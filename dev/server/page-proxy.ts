@@ -23,7 +23,10 @@ export async function proxyPage(
     // The browser follows each redirect itself, so that the client learns the final URL.
     const location = page.headers.get('location');
     if (location) {
-      response.setHeader('location', `/fetch?url=${encodeURIComponent(new URL(location, url).href)}`);
+      response.setHeader(
+        'location',
+        `/fetch?url=${encodeURIComponent(new URL(location, url).href)}`,
+      );
     }
     response.writeHead(page.status, {
       'content-type': page.headers.get('content-type') ?? '',

@@ -1,12 +1,10 @@
 import { max } from 'date-fns/max';
 
 import type { RunKind } from '@/types/digest-run';
-import { addCalendarDays, getLocalDate, getLocalInstant } from '@/utils/local-time';
+import { addCalendarDays, DAYS_PER_WEEK, getLocalDate, getLocalInstant } from '@/utils/local-time';
 
 import { type DigestSchedule, getDigestTime, getNextDigestDate } from './digest-times';
 import { applyQuietHours } from './quiet-hours';
-
-const DAYS_PER_WEEK = 7;
 
 /** How far events have been processed. */
 export interface ReplayCursor extends DigestSchedule {

@@ -41,7 +41,7 @@ it('schedules an individual reminder on its channel, with its actions', async ()
     content: {
       title: 'Lamp',
       body: 'For Mum',
-      sound: 'default',
+      sound: true,
       data: REQUEST.content.data,
       categoryIdentifier: 'item',
     },

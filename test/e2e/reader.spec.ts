@@ -9,9 +9,6 @@ const PARAGRAPHS = Array.from(
     `<p>Paragraph ${index} runs down the lane, over the footbridge and along the ridge.</p>`,
 );
 
-// A browser reserves the header that the phone's client sets.
-test.use({ expectedConsolePattern: /unsafe header "User-Agent"/ });
-
 async function openArticle(page: Page): Promise<void> {
   const body = buildPage({ body: PARAGRAPHS.join('') });
   await page.route(/\/fetch\?url=/, (route) => route.fulfill({ contentType: 'text/html', body }));

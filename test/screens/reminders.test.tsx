@@ -81,7 +81,7 @@ describe('the date and time picker', () => {
   it('sets the chosen day and time', async () => {
     const { app, itemId } = await openPicker();
 
-    await pressControl('17');
+    await pressControl('Wednesday 17 March', 'radio');
     await pressControl('18:00', 'radio');
     await pressControl('Increase minutes');
     await pressControl('Set reminder');
