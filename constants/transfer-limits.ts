@@ -10,7 +10,7 @@ export const READ_CHUNK_BYTE_COUNT = 256 * 1024;
 export const LINK_BATCH_SIZE = 500;
 export const ARTICLE_BATCH_SIZE = 50;
 /** The characters of a backup that are written together. Small batches slow the search index. */
-export const JSON_BATCH_LENGTH = 1_000_000;
+export const JSON_BATCH_LENGTH = 3_000_000;
 
 export const MAX_ISSUE_EXAMPLE_COUNT = 3;
 export const MAX_ISSUE_EXAMPLE_LENGTH = 80;

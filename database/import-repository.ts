@@ -1,6 +1,7 @@
 import type { PreviewState } from '@/types/preview';
 import type { SqlConnection } from '@/types/sql';
 
+import { SEARCH_TABLES } from './search-index-repository';
 import { getColumn, getValue, JSON_LIST, runBatch } from './statements';
 
 interface RestoredPreview {
@@ -36,7 +37,6 @@ const STORED_VALUE_QUERIES = {
   runId: 'SELECT id FROM digest_runs WHERE id',
 };
 
-const SEARCH_TABLES = ['title_search', 'metadata_search', 'article_search'];
 const DEFAULT_AUTOMERGE = 4;
 /** With the default of 16, restoring 10,000 articles merges each word twice instead of once. */
 const MAX_ARTICLE_SEGMENT_COUNT = 32;

@@ -22,11 +22,24 @@ export function getReminderItems(
 }
 
 /** Writes the result of replay, which never changes `updatedAt`. */
-export function updateReminderItems(
+export async function updateReminderItems(
   sql: SqlConnection,
-  items: readonly ReminderItem[],
+  previousItems: readonly ReminderItem[],
+  changedItems: readonly ReminderItem[],
 ): Promise<void> {
-  return updateRows(sql, 'items', REPLAYED_COLUMNS, items);
+  const previousStatuses = new Map(previousItems.map(({ id, status }) => [id, status]));
+  function hasNewStatus({ id, status }: ReminderItem): boolean {
+    return status !== previousStatuses.get(id);
+  }
+  // Assigning status rewrites most indexes, even when its value stays the same.
+  const otherColumns = REPLAYED_COLUMNS.filter((column) => column !== 'status');
+  await updateRows(sql, 'items', REPLAYED_COLUMNS, changedItems.filter(hasNewStatus));
+  await updateRows(
+    sql,
+    'items',
+    otherColumns,
+    changedItems.filter((item) => !hasNewStatus(item)),
+  );
 }
 
 /** Returns the first `limit` active digest items that are due by `until`, in digest order. */

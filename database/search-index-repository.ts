@@ -5,8 +5,10 @@ import { getSearchableUrl } from '@/utils/url';
 
 import { JSON_LIST, runBatch } from './statements';
 
+export const SEARCH_TABLES = ['title_search', 'metadata_search', 'article_search'];
+
 const INDEX_BATCH_SIZE = 2000;
-const ARTICLE_BATCH_SIZE = 100;
+const ARTICLE_INDEX_BATCH_SIZE = 500;
 
 interface SearchDocument {
   itemId: string;
@@ -38,7 +40,7 @@ export async function indexItems(sql: SqlConnection, itemIds: readonly string[])
  * tags, so that tagging many items, or renaming a tag, does not index their articles again.
  */
 export async function indexArticles(sql: SqlConnection, itemIds: readonly string[]): Promise<void> {
-  for (const batchIds of splitIntoChunks(itemIds, ARTICLE_BATCH_SIZE)) {
+  for (const batchIds of splitIntoChunks(itemIds, ARTICLE_INDEX_BATCH_SIZE)) {
     const rows = await sql.getAll<SearchDocument & { url: string }>(
       `SELECT itemId, url, concat_ws(' ', title, note, text) AS text
        FROM readable_texts JOIN items ON id = itemId

@@ -2,10 +2,14 @@ import type { SearchCursor, SearchQuery, SearchTier } from '@/types/search';
 import type { SqlConnection } from '@/types/sql';
 import { getSegments, getTokens } from '@/utils/search-text';
 
+import { buildArticleTerm, buildPrefixTerm } from './search-terms';
 import { type Condition, JSON_LIST } from './statements';
 import { getTagSummaries } from './tag-repository';
 
 const TIERS: SearchTier[] = ['title', 'metadata', 'article', 'tagAndArticle'];
+
+const HAS_TAG = `EXISTS (
+  SELECT 1 FROM item_tags WHERE itemRowId = hits.rowid AND +tagId IN ${JSON_LIST})`;
 
 export interface SearchHit extends SearchCursor {
   id: string;
@@ -66,76 +70,58 @@ async function buildTierQuery(
   tier: SearchTier,
   segments: string[],
 ): Promise<TierQuery | null> {
-  const expression = buildExpression(segments, 'AND');
-  switch (tier) {
-    case 'title':
-      return { table: 'title_search', expression, conditions: [] };
-    case 'metadata':
-      return {
-        table: 'metadata_search',
-        expression,
-        conditions: [excludeHits('title_search', expression)],
-      };
-    case 'article':
-      return {
-        table: 'article_search',
-        expression,
-        conditions: [excludeHits('metadata_search', expression)],
-      };
-    case 'tagAndArticle':
-      return segments.length > 1 ? buildTagAndArticleQuery(sql, segments) : null;
+  const expression = segments.map(buildPrefixTerm).join(' AND ');
+  if (tier === 'title') return { table: 'title_search', expression, conditions: [] };
+  if (tier === 'metadata') {
+    const conditions = [excludeHits('title_search', expression)];
+    return { table: 'metadata_search', expression, conditions };
   }
+
+  const conditions = [excludeHits('metadata_search', expression)];
+  if (tier === 'tagAndArticle') return buildTagAndArticleQuery(sql, segments, conditions);
+  const terms = await Promise.all(segments.map((segment) => buildArticleTerm(sql, segment)));
+  return { table: 'article_search', expression: terms.join(' AND '), conditions };
 }
 
 /** Finds the items that need a tag for one word and the article for another. */
 async function buildTagAndArticleQuery(
   sql: SqlConnection,
   segments: string[],
+  conditions: Condition[],
 ): Promise<TierQuery | null> {
+  if (segments.length < 2) return null;
   const tags = (await getTagSummaries(sql)).map(({ id, name }) => ({
     id,
     tokens: getSegments(name).flatMap(getTokens),
   }));
-  const words = segments.map((segment) => ({
-    segment,
-    tagIds: tags.filter(({ tokens }) => matchesTokens(segment, tokens)).map(({ id }) => id),
-  }));
-  const tagWords = words.filter(({ tagIds }) => tagIds.length > 0);
-  if (tagWords.length === 0) return null;
+  const tagIdLists = segments.map((segment) =>
+    tags.filter(({ tokens }) => matchesTokens(segment, tokens)).map(({ id }) => id),
+  );
+  if (tagIdLists.flat().length === 0) return null;
 
-  const otherSegments = words
-    .filter((word) => !tagWords.includes(word))
-    .map((word) => word.segment);
-  const hasTag = `EXISTS (SELECT 1 FROM item_tags WHERE itemRowId = hits.rowid AND +tagId IN ${JSON_LIST})`;
-  const expression = buildExpression(segments, 'AND');
+  const terms = await Promise.all(segments.map((segment) => buildArticleTerm(sql, segment)));
+  const words = terms.map((term, index) => ({ term, tagIds: tagIdLists[index] ?? [] }));
+  const requiredTerms = words.filter(({ tagIds }) => tagIds.length === 0).map(({ term }) => term);
+  const tagOrArticleConditions = words
+    .filter(({ tagIds }) => tagIds.length > 0)
+    .map(({ term, tagIds }) => ({
+      clause: `(${HAS_TAG} OR +hits.rowid IN (SELECT rowid FROM article_search(?)))`,
+      parameters: [JSON.stringify(tagIds), term],
+    }));
   return {
     table: 'article_search',
-    expression:
-      otherSegments.length > 0
-        ? buildExpression(otherSegments, 'AND')
-        : buildExpression(segments, 'OR'),
+    expression: requiredTerms.join(' AND ') || terms.join(' OR '),
     conditions: [
-      { clause: hasTag, parameters: [JSON.stringify(tagWords.flatMap(({ tagIds }) => tagIds))] },
-      ...tagWords.map(({ segment, tagIds }) => ({
-        clause: `(${hasTag} OR +hits.rowid IN (SELECT rowid FROM article_search(?)))`,
-        parameters: [JSON.stringify(tagIds), buildExpression([segment], 'AND')],
-      })),
-      excludeHits('metadata_search', expression),
-      excludeHits('article_search', expression),
+      { clause: HAS_TAG, parameters: [JSON.stringify(tagIdLists.flat())] },
+      ...tagOrArticleConditions,
+      ...conditions,
+      excludeHits('article_search', terms.join(' AND ')),
     ],
   };
 }
 
 function matchesTokens(segment: string, tokens: string[]): boolean {
   return getTokens(segment).every((prefix) => tokens.some((token) => token.startsWith(prefix)));
-}
-
-/** Tokens never contain a double quote, so quoting leaves no typed character as query syntax. */
-function buildExpression(segments: string[], operator: 'AND' | 'OR'): string {
-  return segments
-    .map((segment) => getTokens(segment).map((token) => `"${token}"*`))
-    .map((prefixes) => `(${prefixes.join(' AND ')})`)
-    .join(` ${operator} `);
 }
 
 function excludeHits(table: string, expression: string): Condition {

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '@/types/sql';
 
+import { SEARCH_TABLES } from './search-index-repository';
 import { getColumn, getValue } from './statements';
 
 export function getDatabaseByteCount(sql: SqlConnection): Promise<number> {
@@ -9,10 +10,10 @@ export function getDatabaseByteCount(sql: SqlConnection): Promise<number> {
 /** Reads the table names from the schema, so that a table added later is never left out. */
 export async function deleteAllRows(sql: SqlConnection): Promise<void> {
   // Deleting a row from a search table only marks it, and leaves its words in the index.
-  for (const table of await getTableNames(sql, 'virtual')) {
+  for (const table of SEARCH_TABLES) {
     await sql.run(`INSERT INTO ${table} (${table}) VALUES ('delete-all')`);
   }
-  for (const table of await getTableNames(sql, 'table')) await sql.run(`DELETE FROM ${table}`);
+  for (const table of await getTableNames(sql)) await sql.run(`DELETE FROM ${table}`);
 }
 
 /**
@@ -23,11 +24,10 @@ export async function eraseDeletedPages(sql: SqlConnection): Promise<void> {
   await sql.executeScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
-function getTableNames(sql: SqlConnection, type: 'table' | 'virtual'): Promise<string[]> {
+function getTableNames(sql: SqlConnection): Promise<string[]> {
   return getColumn(
     sql,
     `SELECT name FROM pragma_table_list
-     WHERE schema = 'main' AND type = ? AND name NOT GLOB 'sqlite_*'`,
-    [type],
+     WHERE schema = 'main' AND type = 'table' AND name NOT GLOB 'sqlite_*'`,
   );
 }

@@ -19,3 +19,19 @@ export function pickFields<Source, Key extends keyof Source>(
 ): Pick<Source, Key> {
   return Object.fromEntries(keys.map((key) => [key, source[key]])) as Pick<Source, Key>;
 }
+
+/** Returns the first `count` values in the order of `compare`, without sorting them all. */
+export function selectFirst<Value>(
+  values: readonly Value[],
+  count: number,
+  compare: (a: Value, b: Value) => number,
+): Value[] {
+  const selection: Value[] = [];
+  for (const value of values) {
+    const index = selection.findLastIndex((selected) => compare(selected, value) <= 0) + 1;
+    if (index === count) continue;
+    selection.splice(index, 0, value);
+    selection.length = Math.min(selection.length, count);
+  }
+  return selection;
+}

@@ -57,7 +57,7 @@ export function ReminderPicker({ choice, onChange }: ReminderPickerProps) {
       <Text variant="caption" color="onSurfaceVariant" aria-live="polite">
         {describeChoice()}
       </Text>
-      {choice.mode === 'custom' && <PermissionBanner />}
+      {choice.mode !== 'none' && <PermissionBanner />}
     </>
   );
 }

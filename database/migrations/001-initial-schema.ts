@@ -120,12 +120,15 @@ CREATE INDEX digest_entries_by_item ON digest_entries (itemId);
 // The tables store no text and no positions. utils/search-text.ts splits the tokens, so every
 // character category but whitespace is a token character here.
 const SEARCH_OPTIONS = `tokens, content = '', contentless_delete = 1, detail = none,
-  prefix = '1 2 3', tokenize = "unicode61 remove_diacritics 2 categories 'L* M* N* P* S* C*'"`;
+  tokenize = "unicode61 remove_diacritics 2 categories 'L* M* N* P* S* C*'"`;
 
 const SEARCH_TABLES = `
-CREATE VIRTUAL TABLE title_search USING fts5 (${SEARCH_OPTIONS});
-CREATE VIRTUAL TABLE metadata_search USING fts5 (${SEARCH_OPTIONS});
-CREATE VIRTUAL TABLE article_search USING fts5 (${SEARCH_OPTIONS});
+CREATE VIRTUAL TABLE title_search USING fts5 (${SEARCH_OPTIONS}, prefix = '1 2 3');
+CREATE VIRTUAL TABLE metadata_search USING fts5 (${SEARCH_OPTIONS}, prefix = '1 2 3');
+CREATE VIRTUAL TABLE article_search USING fts5 (${SEARCH_OPTIONS}, prefix = '1 2 3 4');
+CREATE VIRTUAL TABLE article_words USING fts5vocab (article_search, instance);
+-- Holds a whole batch of restored articles, which halves the time to index them.
+INSERT INTO article_search (article_search, rank) VALUES ('hashsize', 16000000);
 
 CREATE TRIGGER unindex_item AFTER DELETE ON items
 BEGIN

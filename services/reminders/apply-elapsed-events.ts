@@ -43,8 +43,9 @@ export async function applyElapsedEvents(
   const hasDigestTimeChanged = digestTimeKey !== deviceState.digestTimeKey;
   if (hasDigestTimeChanged) await moveToCurrentDigestTime(sql, cursor);
 
-  const { changedItems, runs } = processElapsedEvents(await loadReplayState(sql, cursor, now), now);
-  await updateReminderItems(sql, changedItems);
+  const state = await loadReplayState(sql, cursor, now);
+  const { changedItems, runs } = processElapsedEvents(state, now);
+  await updateReminderItems(sql, state.items, changedItems);
   await insertRuns(sql, runs);
 
   const lastProcessedAt = max([cursor.lastProcessedAt, now]);

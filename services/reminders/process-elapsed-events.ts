@@ -1,6 +1,7 @@
 import { REVIEW_ROUND_SIZE } from '@/constants/limits';
 import type { DigestRun } from '@/types/digest-run';
 import type { ReminderItem } from '@/types/item';
+import { selectFirst } from '@/utils/collections';
 
 import {
   compareByAge,
@@ -57,11 +58,8 @@ export function processElapsedEvents(state: ReminderState, now: Date): ReplayRes
       updateItem(item, { ignoredCount: item.ignoredCount + 1, ...dueFields });
     }
     const runAt = slot.runAt.toISOString();
-    // Sorting in place leaves the next run almost nothing to reorder.
-    surfacedItems = items
-      .sort(compareByDigestOrder)
-      .filter((item) => isDueForDigest(item, runAt))
-      .slice(0, settings.digestMax);
+    const dueItems = items.filter((item) => isDueForDigest(item, runAt));
+    surfacedItems = selectFirst(dueItems, settings.digestMax, compareByDigestOrder);
     for (const item of surfacedItems) {
       updateItem(item, { lastSurfacedAt: runAt, reminderElapsedAt: null });
     }
@@ -71,10 +69,8 @@ export function processElapsedEvents(state: ReminderState, now: Date): ReplayRes
 
   function processReview(slot: RunSlot): void {
     const criteria = getReviewCriteria(slot.runAt);
-    const reviewItems = items
-      .filter((item) => isDueForReview(item, criteria))
-      .sort(compareByAge)
-      .slice(0, REVIEW_ROUND_SIZE);
+    const dueItems = items.filter((item) => isDueForReview(item, criteria));
+    const reviewItems = selectFirst(dueItems, REVIEW_ROUND_SIZE, compareByAge);
     if (reviewItems.length > 0) runs.push(buildRun(slot, reviewItems));
   }
 

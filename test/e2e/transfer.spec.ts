@@ -1,24 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
-
+import { chooseFile, downloadBackup, pressButton } from './support/actions';
 import { expect, openPreview, test } from './support/preview-test';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function chooseFile(page: Page, buffer: Buffer): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  await (await chooser).setFiles({ name: 'download', mimeType: 'text/plain', buffer });
-}
-
-async function downloadBackup(page: Page): Promise<Buffer> {
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Export');
-  await pressButton(page, /^Full backup/);
-  return readFile(await (await download).path());
-}
 
 test('a downloaded backup restores the library after Delete all data', async ({ page }) => {
   await openPreview(page, { isOnline: false }, '/settings');

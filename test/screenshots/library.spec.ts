@@ -23,7 +23,7 @@ captureScene('active-selection', [longPress(ESSAY), LAMP]);
 captureScene('selection-remind', [longPress(ESSAY), LAMP, 'Remind']);
 captureScene('list-loading', [blockDatabase, 'Archive']);
 
-captureScene('capture', [SHARE_LISBON, '✈️ Lisbon', '#travel']);
+captureScene('capture', [SHARE_LISBON, '📚 Reading', '#essay']);
 captureScene('capture-first-link', [SHARE_LISBON], { ...EMPTY, ...OFFLINE });
 captureScene('capture-over-limit', [SHARE_LISBON, fillField('Title', 'Too long '.repeat(35))]);
 captureScene('capture-new-tag', [SHARE_LISBON, 'New tag', fillField('Tag name', 'tr')]);

@@ -1,4 +1,5 @@
-import { captureScene, fillField, findControl, type Step } from './scene';
+import { chooseFile } from '../e2e/support/actions';
+import { captureScene, fillField, type Step } from './scene';
 import { ESSAY, shareLink } from './steps';
 
 const OPEN_UNREACHABLE_LINK = [shareLink('https://unreachable.example/a'), 'Open app', 'Read'];
@@ -6,12 +7,7 @@ const BOOKMARKS =
   'url,title\nhttps://a.example/,One\nhttps://b.example/,Two\nftp://c.example/,Three';
 
 function importFile(content: string): Step {
-  return async (page) => {
-    const fileChooser = page.waitForEvent('filechooser');
-    await findControl(page, /^Choose/).click();
-    const file = { name: 'bookmarks.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-    await (await fileChooser).setFiles(file);
-  };
+  return (page) => chooseFile(page, Buffer.from(content));
 }
 
 captureScene('reader', [ESSAY, 'Read']);

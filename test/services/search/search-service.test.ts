@@ -65,6 +65,15 @@ it('matches words that are split between a tag and the article', async () => {
   expect(await searchTitles(app, { text: 'otter river' })).toEqual(['Both']);
 });
 
+it.each([3, 20])('finds all %i articles whose words share a long prefix', async (articleCount) => {
+  const app = createTestApp();
+  for (const [index, itemId] of (await app.saveLinks(articleCount)).entries()) {
+    await saveArticleText(app, itemId, `water waterway${index}`);
+  }
+
+  expect(await searchTitles(app, { text: 'waterw' })).toHaveLength(articleCount);
+});
+
 it('finds a word in a percent-encoded URL', async () => {
   const app = createTestApp();
   await app.saveLink({ title: 'Encoded', url: 'https://a.example/caf%C3%A9' });
