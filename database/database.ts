@@ -32,26 +32,26 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>) {
   }
 
   /** Runs `task` outside a transaction. */
-  function read<Result>(task: DatabaseTask<Result>): Promise<Result> {
+  function runQuery<Result>(task: DatabaseTask<Result>): Promise<Result> {
     return enqueueTask(async () => task(await getConnection()));
   }
 
   /** Runs `task` in one transaction without a change event, for data that no list shows. */
-  function writeSilently<Result>(task: DatabaseTask<Result>): Promise<Result> {
-    return read((sql) => runInTransaction(sql, () => task(sql)));
+  function runSilentTransaction<Result>(task: DatabaseTask<Result>): Promise<Result> {
+    return runQuery((sql) => runInTransaction(sql, () => task(sql)));
   }
 
   /** Runs `task` in one transaction, then emits a change event. */
-  async function write<Result>(task: DatabaseTask<Result>): Promise<Result> {
-    const result = await writeSilently(task);
+  async function runTransaction<Result>(task: DatabaseTask<Result>): Promise<Result> {
+    const result = await runSilentTransaction(task);
     changeEvents.emit();
     return result;
   }
 
   return {
-    read,
-    write,
-    writeSilently,
+    runQuery,
+    runTransaction,
+    runSilentTransaction,
     emitChange: changeEvents.emit,
     subscribeToChanges: changeEvents.subscribe,
   };

@@ -7,7 +7,7 @@ import { createFakeFile } from '@/test/fakes/fake-file-transfer';
 
 export async function inspectImport({ transfer, database }: Services, filePath: string) {
   const result = await transfer.importFile(createFakeFile(await readFile(filePath)));
-  const items = await database.read(async (sql) => {
+  const items = await database.runQuery(async (sql) => {
     const itemIds = (await getExportedItemKeys(sql)).map(({ id }) => id);
     return getItemSummaries(sql, itemIds);
   });

@@ -14,7 +14,7 @@ export async function inspectPage(
 ) {
   const httpClient = createFakeHttpClient();
   httpClient.setResponse(url, await readFile(filePath), contentType);
-  const { metadata, htmlResponse } = await createDownloads(httpClient).pages.take(url);
+  const { metadata, htmlResponse } = await createDownloads(httpClient).pages.takeRequest(url);
   const article = htmlResponse && extractArticle(htmlResponse);
   return { ...metadata, text: article?.text ?? '' };
 }

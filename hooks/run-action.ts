@@ -5,6 +5,11 @@ import { showSnackbar } from './stores/snackbar-store';
 
 export const SAVE_FAILED_MESSAGE = 'That change couldn’t be saved. Please try again.';
 
+/** Returns the message that a form shows for its mutation's `error`, if there is one. */
+export function getSaveErrorMessage(error: Error | null): string | null {
+  return error && getUserMessage(error, SAVE_FAILED_MESSAGE);
+}
+
 /** Runs `task` and shows any failure in a snackbar. Resolves with whether it succeeded. */
 export async function runAction(
   task: () => Promise<unknown>,

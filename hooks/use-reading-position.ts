@@ -25,7 +25,7 @@ function createPositionWriter({ reader, device }: Services, itemId: string) {
   let unsavedBlockIndex: number | null = null;
 
   function savePosition(): void {
-    saveDelay.cancel();
+    saveDelay.cancelTimer();
     if (unsavedBlockIndex === null) return;
     reader.saveReadingPosition(itemId, unsavedBlockIndex).catch(device.logError);
     unsavedBlockIndex = null;
@@ -33,7 +33,7 @@ function createPositionWriter({ reader, device }: Services, itemId: string) {
 
   function setPosition(blockIndex: number): void {
     unsavedBlockIndex = blockIndex;
-    saveDelay.restart();
+    saveDelay.restartTimer();
   }
 
   return { setPosition, savePosition };

@@ -15,21 +15,21 @@ export interface SearchCursor {
   rowId: number;
 }
 
-export interface TextRange {
+export interface MatchRange {
   start: number;
   end: number;
 }
 
-export interface MarkedText {
+export interface Snippet {
   text: string;
-  ranges: TextRange[];
+  ranges: MatchRange[];
 }
 
 export interface SearchResult {
   item: ItemSummary;
   isArticleMatch: boolean;
-  titleRanges: TextRange[];
-  snippet: MarkedText | null;
+  titleRanges: MatchRange[];
+  snippet: Snippet | null;
 }
 
 export interface SearchPage {

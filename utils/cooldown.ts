@@ -2,18 +2,18 @@
 export function createCooldown(durationMs: number, onEnd: () => void) {
   let timer: ReturnType<typeof setTimeout> | null = null;
 
-  function cancel(): void {
+  function cancelTimer(): void {
     if (timer !== null) clearTimeout(timer);
     timer = null;
   }
 
-  function restart(): void {
-    cancel();
+  function restartTimer(): void {
+    cancelTimer();
     timer = setTimeout(() => {
       timer = null;
       onEnd();
     }, durationMs);
   }
 
-  return { cancel, restart, isActive: () => timer !== null };
+  return { cancelTimer, restartTimer, isActive: () => timer !== null };
 }

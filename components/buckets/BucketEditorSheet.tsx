@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { MAX_BUCKET_NAME_LENGTH } from '@/constants/limits';
-import { runAction, SAVE_FAILED_MESSAGE } from '@/hooks/run-action';
+import { getSaveErrorMessage, runAction } from '@/hooks/run-action';
 import { useOverlay } from '@/hooks/stores/overlay-store';
 import { useBuckets, useSaveBucket } from '@/hooks/use-buckets';
 import { useServices } from '@/hooks/use-services';
@@ -9,7 +9,6 @@ import { getDefaultBucketStyle } from '@/services/buckets/bucket-fields';
 import type { BucketDetails } from '@/services/buckets/bucket-service';
 import type { Bucket } from '@/types/bucket';
 import { formatCount } from '@/utils/text';
-import { getUserMessage } from '@/utils/user-error';
 
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -91,7 +90,7 @@ export function BucketEditorSheet({ bucket, onSaved, onDeleted }: BucketEditorSh
         returnKeyType="done"
         lengthLimit={MAX_BUCKET_NAME_LENGTH}
         value={details.name}
-        errorMessage={saveBucket.error && getUserMessage(saveBucket.error, SAVE_FAILED_MESSAGE)}
+        errorMessage={getSaveErrorMessage(saveBucket.error)}
         onChangeText={(name) => updateDetails({ name })}
         onSubmitEditing={submitDetails}
       />

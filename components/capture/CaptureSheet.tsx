@@ -2,14 +2,13 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
-import { SAVE_FAILED_MESSAGE } from '@/hooks/run-action';
+import { getSaveErrorMessage } from '@/hooks/run-action';
 import { findDraft, replaceDraft } from '@/hooks/stores/capture-store';
 import { showOverlay, useOverlay } from '@/hooks/stores/overlay-store';
 import { useLinkMetadata } from '@/hooks/use-link-metadata';
 import { useSaveDraft } from '@/hooks/use-save-draft';
 import type { CaptureDraft } from '@/types/capture';
 import type { ItemSummary, ReminderMode } from '@/types/item';
-import { getUserMessage } from '@/utils/user-error';
 
 import { appendTypedTag } from '../tags/TagPicker';
 import { Button } from '../ui/Button';
@@ -84,9 +83,7 @@ export function CaptureSheet({ initialDraft, onFinish }: CaptureSheetProps) {
   const hasTypedText = [draft.editedTitle, draft.note, tagInput, ...draft.tagNames].some(Boolean);
   const footer = (
     <>
-      <FieldError
-        message={saveDraft.error && getUserMessage(saveDraft.error, SAVE_FAILED_MESSAGE)}
-      />
+      <FieldError message={getSaveErrorMessage(saveDraft.error)} />
       <View style={styles.buttons}>
         <Button label="Open app" variant="outlined" onPress={() => saveLink(true)} />
         <Button label="Save" onPress={() => saveLink(false)} style={styles.saveButton} />

@@ -1,9 +1,8 @@
-import { SAVE_FAILED_MESSAGE } from '@/hooks/run-action';
+import { getSaveErrorMessage } from '@/hooks/run-action';
 import { useOverlay } from '@/hooks/stores/overlay-store';
 import { useDateLabels } from '@/hooks/use-date-labels';
 import { useAppendNote } from '@/hooks/use-save-draft';
 import type { ItemSummary } from '@/types/item';
-import { getUserMessage } from '@/utils/user-error';
 
 import { ItemCard } from '../items/ItemCard';
 import { Button } from '../ui/Button';
@@ -58,9 +57,7 @@ export function DuplicateSheet({ item, note, onOpen, onSaveAnyway }: DuplicateSh
           Opening it adds the note you just wrote.
         </Text>
       )}
-      <FieldError
-        message={appendNote.error && getUserMessage(appendNote.error, SAVE_FAILED_MESSAGE)}
-      />
+      <FieldError message={getSaveErrorMessage(appendNote.error)} />
     </Sheet>
   );
 }

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import type { ColorRole } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/spacing';
 import { navigateToItem } from '@/hooks/navigation';
-import { showOverlay } from '@/hooks/stores/overlay-store';
 import { useSkipItem } from '@/hooks/use-digest';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { createStylesHook } from '@/hooks/use-theme';
@@ -11,7 +10,7 @@ import type { ItemSummary } from '@/types/item';
 
 import { ItemCard } from '../items/ItemCard';
 import { memoizeRow } from '../items/list-row';
-import { SnoozeSheet } from '../reminders/SnoozeSheet';
+import { showSnoozeSheet } from '../reminders/SnoozeSheet';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -20,7 +19,7 @@ interface DigestAction {
   label: string;
   icon: IconName;
   color: ColorRole;
-  onPress: () => Promise<unknown>;
+  onPress: () => unknown;
 }
 
 /** Only an item of a run, the one with `runId`, can be skipped. */
@@ -40,7 +39,7 @@ export const DigestCard = memoizeRow(function DigestCard(props: {
       label: 'Snooze',
       icon: 'moon',
       color: 'tertiary',
-      onPress: () => showOverlay(<SnoozeSheet itemIds={[item.id]} subtitle={item.title} />),
+      onPress: () => showSnoozeSheet(item),
     },
   ];
   if (runId !== undefined) {

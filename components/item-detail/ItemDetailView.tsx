@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/spacing';
 import { navigateToReader } from '@/hooks/navigation';
-import { showOverlay } from '@/hooks/stores/overlay-store';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { useServices } from '@/hooks/use-services';
 import type { ItemSummary } from '@/types/item';
@@ -12,7 +11,7 @@ import { getDisplayUrl } from '@/utils/url';
 import { appendReadingTime } from '../items/item-labels';
 import { ItemThumbnail } from '../items/Thumbnail';
 import { HighlightList } from '../reader/HighlightList';
-import { SnoozeSheet } from '../reminders/SnoozeSheet';
+import { showSnoozeSheet } from '../reminders/SnoozeSheet';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { BottomBar, ScreenScrollView } from '../ui/Screen';
@@ -28,18 +27,12 @@ interface ItemDetailViewProps {
 }
 
 export function ItemDetailView({ item, onFinish }: ItemDetailViewProps) {
-  const { previews, device } = useServices();
+  const { previews } = useServices();
   const { openLink, archiveItems, unarchiveItems } = useItemActions();
-  useEffect(() => {
-    previews.requestPreview(item.id).catch(device.logError);
-  }, [previews, device, item.id]);
+  useEffect(() => void previews.requestPreview(item.id), [previews, item.id]);
 
   async function completeItem(): Promise<void> {
     if (await archiveItems([item.id])) onFinish();
-  }
-
-  function showSnoozeSheet(): void {
-    void showOverlay(<SnoozeSheet itemIds={[item.id]} subtitle={item.title} onDone={onFinish} />);
   }
 
   return (
@@ -77,7 +70,12 @@ export function ItemDetailView({ item, onFinish }: ItemDetailViewProps) {
           />
         ) : (
           <ButtonRow>
-            <Button label="Snooze" icon="moon" variant="snooze" onPress={showSnoozeSheet} />
+            <Button
+              label="Snooze"
+              icon="moon"
+              variant="snooze"
+              onPress={() => showSnoozeSheet(item, onFinish)}
+            />
             <Button
               label="Complete"
               icon="check"

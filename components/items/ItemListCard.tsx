@@ -1,11 +1,10 @@
 import { useSharedValue } from 'react-native-reanimated';
 
-import { showOverlay } from '@/hooks/stores/overlay-store';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { useSelectableItem } from '@/hooks/use-selection';
 import type { ItemSummary } from '@/types/item';
 
-import { SnoozeSheet } from '../reminders/SnoozeSheet';
+import { showSnoozeSheet } from '../reminders/SnoozeSheet';
 import { ItemCard, type SearchMatch } from './ItemCard';
 import { getSelectableProps, memoizeRow } from './list-row';
 import { SwipeableRow } from './SwipeableRow';
@@ -25,18 +24,18 @@ export const ItemListCard = memoizeRow(function ItemListCard(props: {
     return archiveItems([item.id]);
   }
 
-  function showSnoozeSheet(): void {
-    void showOverlay(<SnoozeSheet itemIds={[item.id]} subtitle={item.title} />);
+  function snoozeItem(): void {
+    showSnoozeSheet(item);
   }
 
-  const swipeActions = { Complete: () => void completeItem(), Snooze: showSnoozeSheet };
+  const swipeActions = { Complete: () => void completeItem(), Snooze: snoozeItem };
   return (
     <SwipeableRow
       item={item}
       offset={swipeOffset}
       isEnabled={isOpen && !selectable.isSelecting}
       onComplete={completeItem}
-      onSnooze={showSnoozeSheet}
+      onSnooze={snoozeItem}
     >
       <ItemCard
         item={item}

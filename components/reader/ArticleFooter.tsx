@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/spacing';
 import { createStylesHook } from '@/hooks/use-theme';
+
+import { Button } from '../ui/Button';
 
 interface ArticleFooterProps {
   /** Undefined if the item is already archived. */

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { getReadingMinutes } from '@/services/items/reading-time';
 
+import { Text } from '../ui/Text';
 import { useArticleTypography } from './article-typography';
 
 interface ArticleHeaderProps {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { showOverlay } from '@/hooks/stores/overlay-store';
-import { useServices } from '@/hooks/use-services';
+import { useHapticTick } from '@/hooks/use-haptic-tick';
 import type { ArticleBlock, Highlight, TextRange } from '@/types/article';
 import type { ItemImage } from '@/types/preview';
 
@@ -25,12 +25,12 @@ interface ArticleListProps extends Omit<FlashListProps<ArticleBlock>, 'data' | '
 
 export function ArticleList(props: ArticleListProps) {
   const { itemId, blocks, images, highlights, spokenSentence, ...listProps } = props;
-  const { haptics, logError } = useServices().device;
+  const playTick = useHapticTick();
 
   const renderBlock = useCallback(
     ({ item: block, index }: { item: ArticleBlock; index: number }) => {
       function selectSentences(sentences: TextRange[]): void {
-        haptics.playTick().catch(logError);
+        playTick();
         void showOverlay(
           <SentenceSheet itemId={itemId} sentences={sentences} highlights={highlights} />,
         );
@@ -58,7 +58,7 @@ export function ArticleList(props: ArticleListProps) {
           );
       }
     },
-    [haptics, logError, itemId, images, highlights, spokenSentence],
+    [playTick, itemId, images, highlights, spokenSentence],
   );
 
   return (

@@ -1,8 +1,5 @@
 import { useMemo } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { TopBar } from '@/components/ui/TopBar';
 import { navigateBack } from '@/hooks/navigation';
 import { showOverlay } from '@/hooks/stores/overlay-store';
 import { useArticleScroll } from '@/hooks/use-article-scroll';
@@ -14,6 +11,9 @@ import type { Item } from '@/types/item';
 import type { ItemImage } from '@/types/preview';
 import { getDisplayHost } from '@/utils/url';
 
+import { TopBar } from '../ui/TopBar';
+import { ProgressBar } from '../ui/ProgressBar';
+import { IconButton } from '../ui/IconButton';
 import { ArticleDirectionContext } from './article-typography';
 import { ArticleFooter } from './ArticleFooter';
 import { ArticleHeader } from './ArticleHeader';

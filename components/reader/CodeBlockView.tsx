@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import type { CodeBlock } from '@/types/article';
 
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
 import { MONOSPACE_FONT, useArticleTypography } from './article-typography';
 
 /** Lines scroll sideways, because wrapping would break their indentation. */

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/spacing';
 import { useHighlightActions, useHighlights } from '@/hooks/use-highlights';
 import type { Highlight } from '@/types/article';
 
+import { IconButton } from '../ui/IconButton';
+import { ListGroup } from '../ui/ListGroup';
+import { Touchable } from '../ui/Touchable';
 import { Quotation } from './Quotation';
 
 /** Renders nothing for an item without highlights. */

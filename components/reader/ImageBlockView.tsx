@@ -2,9 +2,6 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { COLORS } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/spacing';
 import { useReaderActions } from '@/hooks/use-reader';
@@ -13,6 +10,9 @@ import { createStylesHook } from '@/hooks/use-theme';
 import type { ImageBlock } from '@/types/article';
 import type { ItemImage } from '@/types/preview';
 
+import { Touchable } from '../ui/Touchable';
+import { Text } from '../ui/Text';
+import { Icon } from '../ui/Icon';
 import { useArticleTypography } from './article-typography';
 
 interface ImageBlockViewProps {

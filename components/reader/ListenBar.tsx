@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { OptionSheet } from '@/components/ui/OptionSheet';
-import { BottomBar } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET } from '@/constants/spacing';
 import { showOverlay } from '@/hooks/stores/overlay-store';
 import { useSettingsStore } from '@/hooks/stores/settings-store';
 import type { Listening } from '@/hooks/use-listening';
 import { useUpdateSettings } from '@/hooks/use-settings';
+
+import { IconButton } from '../ui/IconButton';
+import { OptionSheet } from '../ui/OptionSheet';
+import { BottomBar } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const formatRate = (rate: number) => `${rate}×`;
 const RATE_OPTIONS = [0.75, 1, 1.25, 1.5, 2].map((value) => ({ value, label: formatRate(value) }));

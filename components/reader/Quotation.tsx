@@ -1,8 +1,9 @@
 import { Text as NativeText } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { FONTS } from '@/constants/typography';
 import { createStylesHook } from '@/hooks/use-theme';
+
+import { Text } from '../ui/Text';
 
 /** A sentence from an article, shown outside it. */
 export function Quotation({ text, isHighlighted }: { text: string; isHighlighted: boolean }) {

@@ -1,17 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { TopBar } from '@/components/ui/TopBar';
 import { navigateBack } from '@/hooks/navigation';
 import { useHighlights } from '@/hooks/use-highlights';
 import { useItem } from '@/hooks/use-items';
 import { useArticle, useArticleImages, useReaderState, useReaderVisit } from '@/hooks/use-reader';
 
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
+import { LoadingState } from '../ui/LoadingState';
+import { Screen, ScreenScrollView } from '../ui/Screen';
+import { TopBar } from '../ui/TopBar';
 import { ArticleView } from './ArticleView';
 import { ReaderStatus } from './ReaderStatus';
 

@@ -1,8 +1,5 @@
 import { ActivityIndicator } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { useReaderActions } from '@/hooks/use-reader';
 import { useColors } from '@/hooks/use-theme';
@@ -10,6 +7,10 @@ import type { ReaderState } from '@/services/reader/reader-state';
 import type { Item } from '@/types/item';
 import { getDisplayHost } from '@/utils/url';
 import { getUserMessage } from '@/utils/user-error';
+
+import { EmptyState } from '../ui/EmptyState';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Button } from '../ui/Button';
 
 interface ReaderStatusProps {
   item: Item;

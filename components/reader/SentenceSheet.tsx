@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Icon } from '@/components/ui/Icon';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { Sheet } from '@/components/ui/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/spacing';
 import { useOverlay } from '@/hooks/stores/overlay-store';
 import { useHighlightActions } from '@/hooks/use-highlights';
 import type { Highlight, TextRange } from '@/types/article';
 
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Icon } from '../ui/Icon';
+import { ListGroup } from '../ui/ListGroup';
+import { Sheet } from '../ui/Sheet';
+import { Touchable } from '../ui/Touchable';
 import { Quotation } from './Quotation';
 
 interface SentenceSheetProps {

@@ -1,9 +1,6 @@
 import { Image } from 'expo-image';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { FONTS, MAX_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/hooks/use-services';
@@ -12,6 +9,9 @@ import { getCellText } from '@/services/reader/article-text';
 import type { TableBlock, TableCell } from '@/types/article';
 import type { ItemImage } from '@/types/preview';
 
+import { Text } from '../ui/Text';
+import { Icon } from '../ui/Icon';
+import { Card } from '../ui/Card';
 import { useArticleTypography } from './article-typography';
 
 /** Column widths, in characters, are estimated: rows are separate views and cannot share a layout. */

@@ -1,12 +1,12 @@
 import { Pressable, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/spacing';
 import { createStylesHook } from '@/hooks/use-theme';
 import { getSentences } from '@/services/reader/sentences';
 import { getTextSpans, type SpanMark } from '@/services/reader/text-spans';
 import type { TextBlock, TextRange } from '@/types/article';
 
+import { Text } from '../ui/Text';
 import { useArticleTypography } from './article-typography';
 import { SentenceText } from './SentenceText';
 

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { MAX_READER_FONT_SIZE, MIN_READER_FONT_SIZE } from '@/constants/limits';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/spacing';
 import { useUpdateSettings } from '@/hooks/use-settings';
 
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { useArticleTypography } from './article-typography';
 
 const FONT_SIZE_STEP = 2;

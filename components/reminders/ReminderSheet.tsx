@@ -35,7 +35,7 @@ export function ReminderSheet({ isBulk, ...sheetProps }: ItemSheetProps & { isBu
     chooseReminder({ mode: 'custom', dueAt: dueAt.toISOString() }, message);
   }
 
-  function showSnoozeSheet(): void {
+  function switchToSnooze(): void {
     close();
     void showOverlay(<SnoozeSheet {...sheetProps} />);
   }
@@ -79,7 +79,7 @@ export function ReminderSheet({ isBulk, ...sheetProps }: ItemSheetProps & { isBu
           }
         />
         {isBulk ? (
-          <ListRow icon="moon" tone="tertiary" label="Snooze" onPress={showSnoozeSheet} />
+          <ListRow icon="moon" tone="tertiary" label="Snooze" onPress={switchToSnooze} />
         ) : (
           individualRows
         )}

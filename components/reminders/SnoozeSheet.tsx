@@ -4,7 +4,7 @@ import { useActionContext } from '@/hooks/use-digest';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { applyQuietHours } from '@/services/reminders/quiet-hours';
 import { getSnoozeTime } from '@/services/reminders/reminder-actions';
-import type { SnoozeChoice } from '@/types/item';
+import type { Item, SnoozeChoice } from '@/types/item';
 
 import type { ItemSheetProps } from '../items/item-sheet';
 import { ListGroup } from '../ui/ListGroup';
@@ -19,6 +19,10 @@ const PRESETS = [
   { preset: 'tomorrow', label: 'Tomorrow', icon: 'sunrise' },
   { preset: 'nextWeek', label: 'Next week', icon: 'skip-forward' },
 ] as const;
+
+export function showSnoozeSheet(item: Pick<Item, 'id' | 'title'>, onDone?: () => void): void {
+  void showOverlay(<SnoozeSheet itemIds={[item.id]} subtitle={item.title} onDone={onDone} />);
+}
 
 export function SnoozeSheet({ itemIds, subtitle, onDone }: ItemSheetProps) {
   const labels = useDateLabels();

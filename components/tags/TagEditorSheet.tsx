@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
 import { MAX_TAG_NAME_LENGTH } from '@/constants/limits';
-import { runAction, SAVE_FAILED_MESSAGE } from '@/hooks/run-action';
+import { getSaveErrorMessage, runAction } from '@/hooks/run-action';
 import { useOverlay } from '@/hooks/stores/overlay-store';
 import { useServices } from '@/hooks/use-services';
 import { useRenameTag, useTags } from '@/hooks/use-tags';
 import { normalizeTagName } from '@/services/tags/tag-names';
 import type { Tag } from '@/types/tag';
 import { formatCount } from '@/utils/text';
-import { getUserMessage } from '@/utils/user-error';
 
 import { formatTag } from '../items/item-labels';
 import { Button } from '../ui/Button';
@@ -82,7 +81,7 @@ export function TagEditorSheet({ tag, onRemoved }: { tag: Tag; onRemoved?: () =>
         returnKeyType="done"
         lengthLimit={MAX_TAG_NAME_LENGTH}
         value={input}
-        errorMessage={renameTag.error && getUserMessage(renameTag.error, SAVE_FAILED_MESSAGE)}
+        errorMessage={getSaveErrorMessage(renameTag.error)}
         onChangeText={(text) => {
           setInput(text);
           renameTag.reset();

@@ -1,14 +1,14 @@
 import { Text as NativeText } from 'react-native';
 
 import { createStylesHook } from '@/hooks/use-theme';
-import type { TextRange } from '@/types/search';
+import type { MatchRange } from '@/types/search';
 
 import { Text, type TextProps } from './Text';
 
 interface MarkedTextProps extends TextProps {
   text: string;
   /** In order and without overlaps. */
-  ranges?: TextRange[];
+  ranges?: MatchRange[];
 }
 
 export function MarkedText({ text, ranges = [], ...textProps }: MarkedTextProps) {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { RADII, TRANSITION_MS } from '@/constants/spacing';
@@ -6,7 +6,7 @@ import { createStylesHook } from '@/hooks/use-theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
-const THUMB_TRAVEL = 20;
+const THUMB_TRAVEL = I18nManager.isRTL ? -20 : 20;
 
 interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'icon' | 'description'> {
   isOn: boolean;
@@ -17,7 +17,9 @@ interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'icon' | 'descript
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(
-    () => ({ marginStart: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }),
+    () => ({
+      transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MS }) }],
+    }),
     [isOn],
   );
   return (

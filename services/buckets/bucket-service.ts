@@ -15,7 +15,7 @@ export type BucketDetails = Pick<Bucket, 'name' | 'color' | 'emoji'>;
 
 export function createBucketService({ database, clock, generateId }: ServiceContext) {
   function createBucket(details: Pick<Bucket, 'name'> & Partial<BucketDetails>): Promise<Bucket> {
-    return database.write(async (sql) => {
+    return database.runTransaction(async (sql) => {
       const buckets = await getBuckets(sql);
       const bucket: Bucket = {
         ...getDefaultBucketStyle(buckets.length),
@@ -31,7 +31,7 @@ export function createBucketService({ database, clock, generateId }: ServiceCont
   }
 
   function updateBucket(id: string, details: BucketDetails): Promise<void> {
-    return database.write(async (sql) => {
+    return database.runTransaction(async (sql) => {
       const otherBuckets = (await getBuckets(sql)).filter((bucket) => bucket.id !== id);
       const name = parseBucketName(details.name, otherBuckets);
       await updateBucketDetails(sql, { ...details, id, name });
@@ -41,10 +41,12 @@ export function createBucketService({ database, clock, generateId }: ServiceCont
   return {
     createBucket,
     updateBucket,
-    getBuckets: () => database.read(getBucketSummaries),
+    getBuckets: () => database.runQuery(getBucketSummaries),
     reorderBuckets: (bucketIds: string[]) =>
-      database.write((sql) => updateBucketOrder(sql, bucketIds)),
+      database.runTransaction((sql) => updateBucketOrder(sql, bucketIds)),
     deleteBucket: (bucketId: string) =>
-      database.write((sql) => deleteBucketRow(sql, bucketId, clock.getNow().toISOString())),
+      database.runTransaction((sql) =>
+        deleteBucketRow(sql, bucketId, clock.getNow().toISOString()),
+      ),
   };
 }

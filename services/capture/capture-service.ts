@@ -52,7 +52,7 @@ export function createCaptureService({ database, clock, generateId }: ServiceCon
   }
 
   function saveDraft(draft: CaptureDraft, options: SaveOptions = {}): Promise<SaveResult> {
-    return database.write(async (sql) => {
+    return database.runTransaction(async (sql) => {
       const link = parseLink(draft.url ?? '');
       if (!link) throw new UserError('No link found');
       const existingItem = await findItemByDuplicateKey(sql, link.duplicateKey);
@@ -78,7 +78,7 @@ export function createCaptureService({ database, clock, generateId }: ServiceCon
 
   async function appendNote(itemId: string, note: string): Promise<void> {
     if (note.trim() === '') return;
-    await database.write((sql) =>
+    await database.runTransaction((sql) =>
       patchItems(sql, [itemId], clock.getNow(), (item) => ({
         note: parseNote(`${item.note}\n\n${note}`),
       })),
@@ -87,7 +87,7 @@ export function createCaptureService({ database, clock, generateId }: ServiceCon
 
   /** Keeps unsaved drafts over a reload or the end of the process. */
   function persistDrafts(captureDrafts: CaptureDraft[]): Promise<void> {
-    return database.writeSilently((sql) => saveDeviceState(sql, { captureDrafts }));
+    return database.runSilentTransaction((sql) => saveDeviceState(sql, { captureDrafts }));
   }
 
   return { createDraft, saveDraft, appendNote, persistDrafts };

@@ -37,7 +37,7 @@ export interface Digest {
 
 export function createDigestService({ database, clock }: ServiceContext) {
   function getDigest(): Promise<Digest> {
-    return database.read(async (sql) => {
+    return database.runQuery(async (sql) => {
       const now = clock.getNow();
       const { digestEnabled } = await getSettings(sql);
       const run = digestEnabled ? await getLatestRun(sql, 'daily') : null;
@@ -56,16 +56,16 @@ export function createDigestService({ database, clock }: ServiceContext) {
   }
 
   async function getLastDigestDate(): Promise<string | null> {
-    return (await database.read((sql) => getLatestRun(sql, 'daily')))?.localDate ?? null;
+    return (await database.runQuery((sql) => getLatestRun(sql, 'daily')))?.localDate ?? null;
   }
 
   /** Marks the row as handled for this run only; the item still counts as ignored. */
   async function skipItem(runId: string, itemId: string): Promise<UndoAction> {
-    await database.write(async (sql) => {
+    await database.runTransaction(async (sql) => {
       await applyElapsedEvents(sql, clock);
       await updateEntrySkipped(sql, runId, itemId, true);
     });
-    return () => database.write((sql) => updateEntrySkipped(sql, runId, itemId, false));
+    return () => database.runTransaction((sql) => updateEntrySkipped(sql, runId, itemId, false));
   }
 
   return { getDigest, getLastDigestDate, skipItem };

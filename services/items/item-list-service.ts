@@ -14,7 +14,7 @@ import type { ServiceContext } from '../service-context';
 export function createItemListService({ database }: ServiceContext) {
   /** Returns the names of the tags that every one of `itemIds` has. */
   function getSharedTagNames(itemIds: string[]): Promise<string[]> {
-    return database.read(async (sql) => {
+    return database.runQuery(async (sql) => {
       const items = await getItems(sql, itemIds);
       return (await getTagSummaries(sql))
         .filter((tag) => items.every((item) => item.tagIds.includes(tag.id)))
@@ -25,11 +25,11 @@ export function createItemListService({ database }: ServiceContext) {
   return {
     getSharedTagNames,
     getPage: (query: ItemListQuery, cursor: ItemListCursor | null) =>
-      database.read((sql) => getItemPage(sql, query, cursor)),
-    getItemIds: (query: ItemListQuery) => database.read((sql) => getListItemIds(sql, query)),
-    countItems: (query: ItemListQuery) => database.read((sql) => countListItems(sql, query)),
-    countScopeItems: (scope: InboxScope) => database.read((sql) => countScopeItems(sql, scope)),
+      database.runQuery((sql) => getItemPage(sql, query, cursor)),
+    getItemIds: (query: ItemListQuery) => database.runQuery((sql) => getListItemIds(sql, query)),
+    countItems: (query: ItemListQuery) => database.runQuery((sql) => countListItems(sql, query)),
+    countScopeItems: (scope: InboxScope) => database.runQuery((sql) => countScopeItems(sql, scope)),
     countArchivedItems: (startAt: string, endAt: string) =>
-      database.read((sql) => countArchivedItems(sql, startAt, endAt)),
+      database.runQuery((sql) => countArchivedItems(sql, startAt, endAt)),
   };
 }

@@ -46,7 +46,7 @@ export function createItemService({ database, clock, generateId }: ServiceContex
   }
 
   function changeItems(itemIds: string[], getPatch: PatchFactory): Promise<UndoAction> {
-    return database.write((sql) => applyChange(sql, itemIds, getPatch));
+    return database.runTransaction((sql) => applyChange(sql, itemIds, getPatch));
   }
 
   function setReminder(itemIds: string[], choice: ReminderChoice): Promise<UndoAction> {
@@ -54,7 +54,7 @@ export function createItemService({ database, clock, generateId }: ServiceContex
   }
 
   function changeTags(itemIds: string[], changes: TagChanges): Promise<UndoAction> {
-    return database.write(async (sql) => {
+    return database.runTransaction(async (sql) => {
       const addedIds = await findOrCreateTags(sql, changes.addedNames, generateId);
       const removedIds = await findOrCreateTags(sql, changes.removedNames, generateId);
       return applyChange(sql, itemIds, (item) => ({
@@ -65,7 +65,7 @@ export function createItemService({ database, clock, generateId }: ServiceContex
 
   /** Includes an item that is under Recently deleted. */
   async function getItem(itemId: string): Promise<ItemSummary | null> {
-    const [item] = await database.read((sql) => getItemSummaries(sql, [itemId]));
+    const [item] = await database.runQuery((sql) => getItemSummaries(sql, [itemId]));
     return item ?? null;
   }
 

@@ -20,9 +20,9 @@ export function createLifecycleService(
 ) {
   /** Opens the database and processes elapsed events: all that the first screen waits for. */
   async function openLibrary(): Promise<void> {
-    await database.read(async () => undefined);
+    await database.runQuery(async () => undefined);
     // A full disk must not lock the user out of reading; the first sync retries.
-    await database.write((sql) => applyElapsedEvents(sql, clock)).catch(logError);
+    await database.runTransaction((sql) => applyElapsedEvents(sql, clock)).catch(logError);
   }
 
   async function runMaintenance(): Promise<void> {
@@ -33,7 +33,7 @@ export function createLifecycleService(
   async function handleForeground(): Promise<void> {
     if (clock.isTimeZoneStale()) {
       // Hermes keeps its first time zone until a reload. Queued writes, such as drafts, go first.
-      await database.read(async () => undefined);
+      await database.runQuery(async () => undefined);
       await appLifecycle.reloadApp();
       return;
     }

@@ -43,7 +43,7 @@ export function createNotificationSyncService(context: ServiceContext) {
     // Local times would be computed in the previous zone until the app has reloaded.
     if (clock.isTimeZoneStale()) return;
     try {
-      const plan = await database.writeSilently(loadPlan);
+      const plan = await database.runSilentTransaction(loadPlan);
       if (plan.hasChanges) database.emitChange();
       cancelTimer?.();
       cancelTimer = clock.setTimer(plan.nextEventTime, database.emitChange);

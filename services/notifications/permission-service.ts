@@ -13,14 +13,14 @@ export function createPermissionService({ database, notifier, systemSettings }: 
     const { isGranted, canAskAgain } = await notifier.getPermissionStatus();
     if (isGranted) return 'granted';
     // Android reports the same status before the first prompt and after one denial.
-    const { permissionPrompt } = await database.read(getDeviceState);
+    const { permissionPrompt } = await database.runQuery(getDeviceState);
     if (!canAskAgain || permissionPrompt === 'requested') return 'denied';
     return permissionPrompt === 'explained' ? 'postponed' : 'unasked';
   }
 
   async function requestPermission(): Promise<void> {
     await notifier.requestPermission();
-    await database.write((sql) => saveDeviceState(sql, { permissionPrompt: 'requested' }));
+    await database.runTransaction((sql) => saveDeviceState(sql, { permissionPrompt: 'requested' }));
   }
 
   /** Returns the prompt to show after the user chose `mode`, and records that it was shown. */
@@ -28,14 +28,16 @@ export function createPermissionService({ database, notifier, systemSettings }: 
     if (mode === 'none') return null;
     const permissionState = await getPermissionState();
     if (permissionState === 'unasked') {
-      await database.write((sql) => saveDeviceState(sql, { permissionPrompt: 'explained' }));
+      await database.runTransaction((sql) =>
+        saveDeviceState(sql, { permissionPrompt: 'explained' }),
+      );
       return 'notifications';
     }
 
     const needsExactAlarms =
       mode === 'custom' && permissionState === 'granted' && systemSettings.openExactAlarmSettings;
     if (!needsExactAlarms) return null;
-    return database.writeSilently(async (sql) => {
+    return database.runSilentTransaction(async (sql) => {
       if ((await getDeviceState(sql)).hasOfferedExactAlarms) return null;
       await saveDeviceState(sql, { hasOfferedExactAlarms: true });
       return 'exactAlarms';

@@ -4,12 +4,12 @@ const CHANGE_INTERVAL_MS = 2000;
 
 /** Each change event reloads every query, so a long queue emits one per interval, not per job. */
 export function createChangeThrottle(emitChange: () => void) {
-  const cooldown = createCooldown(CHANGE_INTERVAL_MS, flush);
+  const cooldown = createCooldown(CHANGE_INTERVAL_MS, flushChanges);
   let hasChange = false;
 
   /** Emits any change that is being held back, and leaves no timer running. */
-  function flush(): void {
-    cooldown.cancel();
+  function flushChanges(): void {
+    cooldown.cancelTimer();
     if (!hasChange) return;
     hasChange = false;
     emitChange();
@@ -17,8 +17,8 @@ export function createChangeThrottle(emitChange: () => void) {
 
   function reportChange(): void {
     hasChange = true;
-    if (!cooldown.isActive()) cooldown.restart();
+    if (!cooldown.isActive()) cooldown.restartTimer();
   }
 
-  return { flush, reportChange };
+  return { flushChanges, reportChange };
 }

@@ -20,7 +20,7 @@ export async function runExtractionJob(
   const { itemId, fileName } = page;
 
   async function replacePage(saveResult: (sql: SqlConnection) => Promise<void>): Promise<void> {
-    await database.writeSilently(async (sql) => {
+    await database.runSilentTransaction(async (sql) => {
       if (await deleteFetchedPage(sql, fileName)) await saveResult(sql);
     });
     await deleteItemFile(context, { directory: 'pages', fileName });
@@ -32,7 +32,7 @@ export async function runExtractionJob(
 
   if (!isAllowed()) return;
   // Counted beforehand, so that a page that exhausts memory cannot end every later launch too.
-  await database.writeSilently((sql) => recordExtractionAttempt(sql, itemId));
+  await database.runSilentTransaction((sql) => recordExtractionAttempt(sql, itemId));
 
   const { extractArticle } = loadArticleExtractor();
   let content: ArticleContent | null = null;

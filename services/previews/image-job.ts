@@ -12,10 +12,10 @@ export async function runImageJob(
   downloads: Downloads,
   image: ImageSource,
 ): Promise<void> {
-  const attempt = await attemptRequest(context, () => downloads.images.take(image.url));
+  const attempt = await attemptRequest(context, () => downloads.images.takeRequest(image.url));
   if (attempt.outcome === 'succeeded') await storeImage(context, image, attempt.result);
   if (attempt.outcome === 'failed') {
-    await context.database.writeSilently((sql) => recordImageFailure(sql, image));
+    await context.database.runSilentTransaction((sql) => recordImageFailure(sql, image));
   }
 }
 
@@ -35,6 +35,6 @@ export async function storeImage(context: ServiceContext, image: ImageSource, by
       saveReference: (sql, size) => saveImage(sql, { ...image, ...size, fileName }),
     });
   } catch {
-    await context.database.writeSilently((sql) => recordImageFailure(sql, image));
+    await context.database.runSilentTransaction((sql) => recordImageFailure(sql, image));
   }
 }

@@ -19,10 +19,10 @@ interface FileWrite<Result> extends ItemFile {
 export async function storeItemFile<Result>(context: ServiceContext, write: FileWrite<Result>) {
   const { database } = context;
   let isReferenced = false;
-  await database.writeSilently((sql) => insertFileRow(sql, write, write.itemId));
+  await database.runSilentTransaction((sql) => insertFileRow(sql, write, write.itemId));
   try {
     const result = await write.writeFile();
-    isReferenced = await database.writeSilently(async (sql) => {
+    isReferenced = await database.runSilentTransaction(async (sql) => {
       if (!(await isFileInUse(sql, write.fileName))) return false;
       await write.saveReference(sql, result);
       return true;
@@ -36,7 +36,7 @@ export async function storeItemFile<Result>(context: ServiceContext, write: File
 export async function deleteItemFile(context: ServiceContext, { directory, fileName }: ItemFile) {
   try {
     await context.fileStorage.deleteFile(directory, fileName);
-    await context.database.writeSilently((sql) => deleteFileRows(sql, [fileName]));
+    await context.database.runSilentTransaction((sql) => deleteFileRows(sql, [fileName]));
   } catch (error) {
     context.logError(error);
   }

@@ -33,7 +33,7 @@ export function createJobSources(
     async findJobs(limit, runningItemIds) {
       const { isOnline, isCellular } = await connectivity.getState();
       if (!isOnline) return [];
-      const links = await database.read(async (sql) => {
+      const links = await database.runQuery(async (sql) => {
         const hasCapacity = (await countFetchedPages(sql)) < MAX_UNEXTRACTED_PAGE_COUNT;
         const query = buildQuery(limit, runningItemIds);
         return getQueuedPreviews(sql, query, !isCellular && hasCapacity);
@@ -48,7 +48,7 @@ export function createJobSources(
       const { isOnline, isCellular } = await connectivity.getState();
       if (!isOnline) return [];
       const query = buildQuery(limit, runningItemIds);
-      const sources = await database.read((sql) => getQueuedImages(sql, query, !isCellular));
+      const sources = await database.runQuery((sql) => getQueuedImages(sql, query, !isCellular));
       return sources.map((image) => ({
         ...image,
         run: () => runImageJob(context, downloads, image),
@@ -60,7 +60,7 @@ export function createJobSources(
     concurrency: 1,
     async findJobs(limit, runningItemIds) {
       const query = buildQuery(limit, runningItemIds);
-      const fetchedPages = await database.read((sql) => getFetchedPages(sql, query));
+      const fetchedPages = await database.runQuery((sql) => getFetchedPages(sql, query));
       return fetchedPages
         .filter((page) => canExtract(page.itemId))
         .map((page) => ({

@@ -19,15 +19,15 @@ export async function runPageJob(
   { itemId, url }: { itemId: string; url: string },
 ): Promise<void> {
   const { database, clock } = context;
-  const attempt = await attemptRequest(context, () => downloads.pages.take(url));
+  const attempt = await attemptRequest(context, () => downloads.pages.takeRequest(url));
   if (attempt.outcome === 'interrupted') return;
   if (attempt.outcome === 'failed') {
-    return database.writeSilently((sql) => recordPreviewFailure(sql, itemId));
+    return database.runSilentTransaction((sql) => recordPreviewFailure(sql, itemId));
   }
 
   const { metadata, htmlResponse, imageBytes } = attempt.result;
   if (htmlResponse) return storePage(context, itemId, htmlResponse, metadata);
-  await database.writeSilently(async (sql) => {
+  await database.runSilentTransaction(async (sql) => {
     await saveMetadata(sql, itemId, metadata, clock.getNow());
     await markNoArticle(sql, itemId);
   });

@@ -39,18 +39,18 @@ export function prefetchLink(
     const file: ItemFile = { directory: 'images', fileName: generateImageFileName(context) };
     imageFile = file;
     // A row without an item makes the next purge delete the file if the process ends first.
-    await database.writeSilently((sql) => insertFileRow(sql, file, null));
+    await database.runSilentTransaction((sql) => insertFileRow(sql, file, null));
     await imageStorage.saveImage(file.fileName, bytes, MAX_IMAGE_WIDTH);
     return fileStorage.getUri(file.directory, file.fileName);
   }
 
   async function loadMetadata(): Promise<void> {
     if (!(await connectivity.getState()).isOnline || signal.aborted) return;
-    const page = await downloads.pages.prefetch(url, signal);
+    const page = await downloads.pages.prefetchUrl(url, signal);
     const { title, imageUrl } = page.metadata;
     updateMetadata({ title });
     if (imageUrl === null || isClosed) return;
-    const bytes = page.imageBytes ?? (await downloads.images.prefetch(imageUrl, signal));
+    const bytes = page.imageBytes ?? (await downloads.images.prefetchUrl(imageUrl, signal));
     if (!isClosed) updateMetadata({ imageUri: await storeTemporaryImage(bytes) });
   }
 
@@ -59,14 +59,14 @@ export function prefetchLink(
   void loading.then(() => updateMetadata({}));
 
   /** Ends the updates and deletes the temporary image. */
-  async function close(): Promise<void> {
+  async function endUpdates(): Promise<void> {
     isClosed = true;
     await loading;
     if (imageFile) await deleteItemFile(context, imageFile);
   }
 
   return {
-    close,
+    endUpdates,
     /** Cancels the requests that the queue has not taken over. */
     cancelRequests: () => controller.abort(),
   };

@@ -33,20 +33,20 @@ export function createPreviewQueue(context: ServiceContext, downloads: Downloads
   const scheduler = createJobScheduler(sources, {
     onJobEnd(itemId) {
       changes.reportChange();
-      if (itemId === priorityItemId) changes.flush();
+      if (itemId === priorityItemId) changes.flushChanges();
     },
     onError(error) {
       logError(error);
       storageError = error;
       changes.reportChange();
     },
-    onIdle: changes.flush,
+    onIdle: changes.flushChanges,
   });
 
   /** Makes every request that failed earlier eligible for its next attempt. */
   function resumeFailures(): void {
     hasResumedFailures = true;
-    const write = database.writeSilently(async (sql) => {
+    const write = database.runSilentTransaction(async (sql) => {
       await resumePostponedPreviews(sql);
       await resumePostponedImages(sql);
     });
@@ -62,7 +62,7 @@ export function createPreviewQueue(context: ServiceContext, downloads: Downloads
 
   /** Extraction blocks the JavaScript thread, so it waits until the user has been idle. */
   function reportUserActivity(): void {
-    if (isStarted && appLifecycle.getVisibility() === 'foreground') userActivity.restart();
+    if (isStarted && appLifecycle.getVisibility() === 'foreground') userActivity.restartTimer();
   }
 
   function subscribeToReconnects(): Unsubscribe {
@@ -84,7 +84,7 @@ export function createPreviewQueue(context: ServiceContext, downloads: Downloads
       subscribeToReconnects(),
       database.subscribeToChanges(scheduler.scheduleJobs),
       appLifecycle.subscribe(() => {
-        userActivity.cancel();
+        userActivity.cancelTimer();
         reportUserActivity();
         resumeQueue();
       }),
@@ -96,8 +96,8 @@ export function createPreviewQueue(context: ServiceContext, downloads: Downloads
       subscriptions.forEach((unsubscribe) => unsubscribe());
       isStarted = false;
       scheduler.setPaused(true);
-      userActivity.cancel();
-      changes.flush();
+      userActivity.cancelTimer();
+      changes.flushChanges();
     };
   }
 

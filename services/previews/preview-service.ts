@@ -16,7 +16,7 @@ export function createPreviewService(context: ServiceContext) {
 
   /** The item was opened: its jobs go first, on any connection. Never rejects. */
   async function requestPreview(itemId: string): Promise<void> {
-    const write = database.writeSilently(async (sql) => {
+    const write = database.runSilentTransaction(async (sql) => {
       await clearPreviewDeferral(sql, itemId);
       await resetImageAttempts(sql, itemId);
     });
@@ -26,7 +26,7 @@ export function createPreviewService(context: ServiceContext) {
 
   /** Fetches the page again, with a fresh count of attempts. */
   async function retryPreview(itemId: string): Promise<void> {
-    await database.writeSilently((sql) => requeuePreview(sql, itemId));
+    await database.runSilentTransaction((sql) => requeuePreview(sql, itemId));
     await requestPreview(itemId);
     database.emitChange();
   }
@@ -35,7 +35,7 @@ export function createPreviewService(context: ServiceContext) {
   function watchLink(url: string, onUpdate: (metadata: LinkMetadata) => void): Unsubscribe {
     const prefetch = prefetchLink(context, downloads, url, onUpdate);
     return () => {
-      void prefetch.close();
+      void prefetch.endUpdates();
       // The queue first gets its turn to take the request, in case the link was saved.
       queue.scheduleJobs();
       void queue.waitUntilIdle().then(prefetch.cancelRequests);

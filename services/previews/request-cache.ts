@@ -4,8 +4,8 @@ export function createRequestCache<Result>(
 ) {
   const requests = new Map<string, Promise<Result>>();
 
-  /** Starts a request for `take` to find. Aborting `signal` cancels it unless it was taken. */
-  function prefetch(url: string, signal: AbortSignal): Promise<Result> {
+  /** Starts a request for `takeRequest` to find. Aborting `signal` cancels it unless it was taken. */
+  function prefetchUrl(url: string, signal: AbortSignal): Promise<Result> {
     const controller = new AbortController();
     const request = sendRequest(url, controller.signal);
     const discardRequest = () => {
@@ -20,11 +20,11 @@ export function createRequestCache<Result>(
   }
 
   /** Returns the prefetched request for `url`, or sends a new one. */
-  function take(url: string): Promise<Result> {
+  function takeRequest(url: string): Promise<Result> {
     const request = requests.get(url) ?? sendRequest(url);
     requests.delete(url);
     return request;
   }
 
-  return { prefetch, take };
+  return { prefetchUrl, takeRequest };
 }

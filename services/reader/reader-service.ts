@@ -14,20 +14,20 @@ export function createReaderService(context: ServiceContext, previews: PreviewSe
 
   /** Returns null if the item no longer exists. */
   async function getState(itemId: string, isOnline: boolean): Promise<ReaderState | null> {
-    const status = await database.read((sql) => getContentStatus(sql, itemId));
+    const status = await database.runQuery((sql) => getContentStatus(sql, itemId));
     return status && getReaderState(status, isOnline, previews.getStorageError());
   }
 
   /** Moves the item to the front of the queue, and queues it again if its text is missing. */
   async function requestArticle(itemId: string): Promise<void> {
-    const status = await database.read((sql) => getContentStatus(sql, itemId));
+    const status = await database.runQuery((sql) => getContentStatus(sql, itemId));
     if (status && isFetchRequired(status)) await previews.retryPreview(itemId);
     else await previews.requestPreview(itemId);
   }
 
   /** Highlighting the same range twice stores it once. */
   function addHighlight(itemId: string, range: TextRange): Promise<void> {
-    return database.write(async (sql) => {
+    return database.runTransaction(async (sql) => {
       const isStored = (await getHighlights(sql, itemId)).some(
         ({ blockIndex, startOffset, text }) =>
           blockIndex === range.blockIndex &&
@@ -40,8 +40,8 @@ export function createReaderService(context: ServiceContext, previews: PreviewSe
   }
 
   async function removeHighlight(highlight: Highlight): Promise<UndoAction> {
-    await database.write((sql) => deleteHighlight(sql, highlight.id));
-    return () => database.write((sql) => insertHighlight(sql, highlight));
+    await database.runTransaction((sql) => deleteHighlight(sql, highlight.id));
+    return () => database.runTransaction((sql) => insertHighlight(sql, highlight));
   }
 
   return {
@@ -49,10 +49,10 @@ export function createReaderService(context: ServiceContext, previews: PreviewSe
     requestArticle,
     addHighlight,
     removeHighlight,
-    getArticle: (itemId: string) => database.read((sql) => getArticle(sql, itemId)),
-    getImages: (itemId: string) => database.read((sql) => getStoredImages(sql, itemId)),
-    getHighlights: (itemId: string) => database.read((sql) => getHighlights(sql, itemId)),
+    getArticle: (itemId: string) => database.runQuery((sql) => getArticle(sql, itemId)),
+    getImages: (itemId: string) => database.runQuery((sql) => getStoredImages(sql, itemId)),
+    getHighlights: (itemId: string) => database.runQuery((sql) => getHighlights(sql, itemId)),
     saveReadingPosition: (itemId: string, blockIndex: number) =>
-      database.writeSilently((sql) => saveReadingPosition(sql, itemId, blockIndex)),
+      database.runSilentTransaction((sql) => saveReadingPosition(sql, itemId, blockIndex)),
   };
 }

@@ -17,14 +17,14 @@ export function createReviewService({ database, clock }: ServiceContext) {
   /** Returns the item ids of the next round, oldest first. */
   async function getNextRound(): Promise<string[]> {
     const criteria = getReviewCriteria(clock.getNow());
-    const itemIds = await database.read((sql) =>
+    const itemIds = await database.runQuery((sql) =>
       getReviewCandidateIds(sql, criteria, REVIEW_ROUND_SIZE),
     );
     return itemIds.slice(0, REVIEW_ROUND_SIZE);
   }
 
   function getProgress(roundItemIds: string[]): Promise<ReviewProgress> {
-    return database.read(async (sql) => {
+    return database.runQuery(async (sql) => {
       const criteria = getReviewCriteria(clock.getNow());
       const items = await getItemSummaries(sql, roundItemIds);
       return {

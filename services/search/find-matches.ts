@@ -1,4 +1,4 @@
-import type { MarkedText, TextRange } from '@/types/search';
+import type { MatchRange, Snippet } from '@/types/search';
 import { foldText, isUnspaced, SEGMENT_PATTERN } from '@/utils/search-text';
 import { collapseWhitespace } from '@/utils/text';
 
@@ -6,14 +6,14 @@ const SNIPPET_LEAD_LENGTH = 24;
 const SNIPPET_LENGTH = 120;
 
 /** Returns the ranges of `text` that the folded `querySegments` match, in order. */
-export function findMatchRanges(text: string, querySegments: string[]): TextRange[] {
+export function findMatchRanges(text: string, querySegments: string[]): MatchRange[] {
   return [...text.matchAll(SEGMENT_PATTERN)].flatMap((match) =>
     findSegmentRanges(match[0], match.index, querySegments),
   );
 }
 
 /** Returns an excerpt around the first match, or null if `text` has none. */
-export function buildSnippet(text: string, querySegments: string[]): MarkedText | null {
+export function buildSnippet(text: string, querySegments: string[]): Snippet | null {
   const matchStart = findFirstMatchStart(text, querySegments);
   if (matchStart === null) return null;
 
@@ -40,14 +40,14 @@ function findFirstMatchStart(text: string, querySegments: string[]): number | nu
   return null;
 }
 
-function findSegmentRanges(segment: string, offset: number, querySegments: string[]): TextRange[] {
+function findSegmentRanges(segment: string, offset: number, querySegments: string[]): MatchRange[] {
   const foldedSegment = foldText(segment);
   const wholeRange = { start: offset, end: offset + segment.length };
   if (!isUnspaced(segment)) {
     return querySegments.some((prefix) => foldedSegment.startsWith(prefix)) ? [wholeRange] : [];
   }
 
-  const ranges: TextRange[] = [];
+  const ranges: MatchRange[] = [];
   for (let index = 0; index < foldedSegment.length; index += 1) {
     const match = querySegments.find((query) => foldedSegment.startsWith(query, index));
     if (!match) continue;

@@ -9,7 +9,7 @@ import { buildSnippet, findMatchRanges } from './find-matches';
 
 export function createSearchService({ database }: ServiceContext) {
   function searchItems(query: SearchQuery, cursor: SearchCursor | null): Promise<SearchPage> {
-    return database.read(async (sql) => {
+    return database.runQuery(async (sql) => {
       const hits = await findSearchHits(sql, query, cursor, PAGE_SIZE);
       const itemIds = hits.map((hit) => hit.id);
       const articleHitIds = hits
@@ -30,7 +30,7 @@ export function createSearchService({ database }: ServiceContext) {
   }
 
   async function getMatchingItemIds(query: SearchQuery): Promise<string[]> {
-    const hits = await database.read((sql) =>
+    const hits = await database.runQuery((sql) =>
       findSearchHits(sql, query, null, Number.MAX_SAFE_INTEGER),
     );
     return hits.map((hit) => hit.id);

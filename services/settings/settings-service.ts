@@ -12,7 +12,7 @@ import { settingsSchema } from './settings-schema';
 
 export function createSettingsService({ database, clock }: ServiceContext) {
   function updateSettings(patch: Partial<Settings>): Promise<Settings> {
-    return database.write(async (sql) => {
+    return database.runTransaction(async (sql) => {
       // Events before now follow the previous settings, and a newly due digest runs at once.
       const schedule = await applyElapsedEvents(sql, clock);
       const settings = settingsSchema.parse({ ...schedule.settings, ...patch });
@@ -24,9 +24,9 @@ export function createSettingsService({ database, clock }: ServiceContext) {
 
   return {
     updateSettings,
-    getSettings: () => database.read(getSettings),
-    getDeviceState: () => database.read(getDeviceState),
+    getSettings: () => database.runQuery(getSettings),
+    getDeviceState: () => database.runQuery(getDeviceState),
     markIntroductionSeen: () =>
-      database.write((sql) => saveDeviceState(sql, { hasSeenIntroduction: true })),
+      database.runTransaction((sql) => saveDeviceState(sql, { hasSeenIntroduction: true })),
   };
 }

@@ -22,7 +22,7 @@ export function createTagService({ database, clock }: ServiceContext) {
 
   /** Renaming to the name of another tag merges the two. */
   function renameTag(tagId: string, input: string): Promise<void> {
-    return database.write(async (sql) => {
+    return database.runTransaction(async (sql) => {
       const name = parseTagName(input);
       const [existingTag] = await getTagsByName(sql, [name]);
       if (!existingTag) await updateTagName(sql, { id: tagId, name });
@@ -32,7 +32,7 @@ export function createTagService({ database, clock }: ServiceContext) {
 
   return {
     renameTag,
-    getTags: () => database.read(getTagSummaries),
-    deleteTag: (tagId: string) => database.write((sql) => replaceTag(sql, tagId, [])),
+    getTags: () => database.runQuery(getTagSummaries),
+    deleteTag: (tagId: string) => database.runTransaction((sql) => replaceTag(sql, tagId, [])),
   };
 }

@@ -18,7 +18,7 @@ const KEPT_DEVICE_STATE = [
 
 export async function deleteAllData(context: ServiceContext): Promise<void> {
   const { database, fileStorage, notifier, logError } = context;
-  await database.write(async (sql) => {
+  await database.runTransaction(async (sql) => {
     const deviceState = await getDeviceState(sql);
     await deleteAllRows(sql);
     await saveDeviceState(sql, pickFields(deviceState, KEPT_DEVICE_STATE));
@@ -26,7 +26,7 @@ export async function deleteAllData(context: ServiceContext): Promise<void> {
 
   // The steps are independent, so a failure of one does not keep the others from running.
   const results = await Promise.allSettled([
-    database.read(eraseDeletedPages),
+    database.runQuery(eraseDeletedPages),
     ...STORAGE_DIRECTORIES.map((directory) => fileStorage.clearDirectory(directory)),
     notifier.cancelAll(),
     dismissDeliveredNotifications(notifier),

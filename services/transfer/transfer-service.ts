@@ -29,7 +29,7 @@ export function createTransferService(context: ServiceContext) {
 
   async function getStorageByteCount(): Promise<number> {
     const byteCounts = await Promise.all([
-      database.read(getDatabaseByteCount),
+      database.runQuery(getDatabaseByteCount),
       ...STORAGE_DIRECTORIES.map((directory) => fileStorage.getDirectoryByteCount(directory)),
     ]);
     return byteCounts.reduce((sum, byteCount) => sum + byteCount);

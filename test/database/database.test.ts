@@ -19,21 +19,21 @@ function getTagNames(sql: SqlConnection) {
 it('enforces foreign keys', async () => {
   const { database } = openTestDatabase();
 
-  expect(await database.read((sql) => getValue(sql, 'PRAGMA foreign_keys'))).toBe(1);
+  expect(await database.runQuery((sql) => getValue(sql, 'PRAGMA foreign_keys'))).toBe(1);
 });
 
 it('rolls back a failed write without affecting one that overlaps it', async () => {
   const { database } = openTestDatabase();
 
   await Promise.allSettled([
-    database.write(async (sql) => {
+    database.runTransaction(async (sql) => {
       await insertTag(sql, 'rolled back');
       throw new Error('Injected failure');
     }),
-    database.write((sql) => insertTag(sql, 'committed')),
+    database.runTransaction((sql) => insertTag(sql, 'committed')),
   ]);
 
-  expect(await database.read(getTagNames)).toBe('committed');
+  expect(await database.runQuery(getTagNames)).toBe('committed');
 });
 
 it('emits no change event for a failed write', async () => {
@@ -42,7 +42,7 @@ it('emits no change event for a failed write', async () => {
   database.subscribeToChanges(listener);
 
   await expect(
-    database.write(() => Promise.reject(new Error('Injected failure'))),
+    database.runTransaction(() => Promise.reject(new Error('Injected failure'))),
   ).rejects.toThrow();
 
   expect(listener).not.toHaveBeenCalled();
@@ -53,7 +53,7 @@ it('leaves the file untouched when a migration fails midway', async () => {
   await connection.executeScript('CREATE TABLE previews (conflicting TEXT)');
   const bytesBefore = connection.exportBytes();
 
-  await expect(database.read(getTagNames)).rejects.toThrow('previews already exists');
+  await expect(database.runQuery(getTagNames)).rejects.toThrow('previews already exists');
 
   expect(connection.exportBytes()).toEqual(bytesBefore);
 });
@@ -62,5 +62,5 @@ it('refuses a database from a newer version', async () => {
   const { connection, database } = openTestDatabase();
   await connection.executeScript('PRAGMA user_version = 99');
 
-  await expect(database.read(getTagNames)).rejects.toThrow('saved by a newer Morrowmark');
+  await expect(database.runQuery(getTagNames)).rejects.toThrow('saved by a newer Morrowmark');
 });

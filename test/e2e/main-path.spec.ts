@@ -38,6 +38,8 @@ test('the library survives a reload on a deep route', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Note' }).fill('Bought the other one');
   await page.getByRole('textbox', { name: 'Note' }).blur();
   await expect(page.getByText(/Updated 12 Jan/)).toBeVisible();
+  // The preview stores its database a moment after a write.
+  await page.waitForTimeout(1500);
 
   await page.reload();
 

@@ -124,6 +124,17 @@ it('saves an address typed without a scheme as https', async () => {
   expect((await app.getItem('id-000001')).url).toBe('https://example.net');
 });
 
+it('requests nothing while an address is still being typed', async () => {
+  const app = createTestApp();
+  await renderApp(app);
+  await pressControl('Add a link');
+
+  await typeText('Link', 'https://example.co');
+  await advanceTimers(5000);
+
+  expect(app.httpClient.requestedUrls).toEqual([]);
+});
+
 it('takes a link from the clipboard after "No link found"', async () => {
   const app = await launchWithShare('hello');
   await app.clipboard.setText('See https://example.org/a');

@@ -79,3 +79,21 @@ it('does not repeat a skipped introduction', async () => {
 
   expect(screen.getByRole('button', { name: 'Add a link' })).toBeOnTheScreen();
 });
+
+it('recovers from a render error through Retry', async () => {
+  const app = createTestApp();
+  app.connectivity.setState({ isOnline: false });
+  await app.saveLink({ title: 'Lamp' });
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const getPreferences = jest.spyOn(app.dependencies, 'getCalendarPreferences');
+  getPreferences.mockImplementation(() => {
+    throw new Error('Injected failure');
+  });
+  await renderApp(app);
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  [logError, getPreferences].forEach((spy) => spy.mockRestore());
+
+  await pressControl('Retry');
+
+  expect(screen.getByText('Lamp')).toBeOnTheScreen();
+});

@@ -25,7 +25,7 @@ export function scrollTo(text: string): Step {
 /** Blocks the database queue, so that every further query stays loading. */
 export async function blockDatabase(page: Page): Promise<void> {
   await findControl(page, LAMP).waitFor();
-  await page.evaluate(() => void preview.services.database.read(() => new Promise(() => null)));
+  await page.evaluate(() => void preview.services.database.runQuery(() => new Promise(() => null)));
 }
 
 export async function breakDatabase(page: Page): Promise<void> {

@@ -16,7 +16,7 @@ export function createPreviewApp(dependencies?: TestDependencies) {
   }
 
   async function getPreviewRow(itemId: string) {
-    const [row] = await app.services.database.read((sql) =>
+    const [row] = await app.services.database.runQuery((sql) =>
       sql.getAll('SELECT * FROM previews WHERE itemId = ?', [itemId]),
     );
     return row;
@@ -38,7 +38,8 @@ export function createPreviewApp(dependencies?: TestDependencies) {
     waitUntil,
     previews: app.services.previews,
     savePageLink: () => app.saveLink({ url: PAGE_URL }),
-    runSql: (script: string) => app.services.database.write((sql) => sql.executeScript(script)),
+    runSql: (script: string) =>
+      app.services.database.runTransaction((sql) => sql.executeScript(script)),
     waitForRequest: (url: string) => waitUntil(() => app.httpClient.requestedUrls.includes(url)),
     listFiles: () => [
       ...app.fileStorage.listFileNames('pages'),

@@ -28,7 +28,7 @@ export function createTransferApp(dependencies = createTestDependencies()) {
 
   /** Returns the items that are not deleted, in insertion order. */
   function listItems() {
-    return database.read(async (sql) => {
+    return database.runQuery(async (sql) => {
       const itemIds = (await getExportedItemKeys(sql)).map(({ id }) => id);
       return getItemSummaries(sql, itemIds);
     });
@@ -36,7 +36,7 @@ export function createTransferApp(dependencies = createTestDependencies()) {
 
   /** Stores a preview, an article of one paragraph and a highlight, as fetching and reading do. */
   function saveContent(itemId: string, text: string): Promise<void> {
-    return database.write(async (sql) => {
+    return database.runTransaction(async (sql) => {
       await restorePreviews(sql, [
         {
           itemId,
@@ -70,7 +70,7 @@ export function createTransferApp(dependencies = createTestDependencies()) {
 
   /** Returns every row of every table, the search index's own tables included. */
   function dumpTables() {
-    return database.read(async (sql) => {
+    return database.runQuery(async (sql) => {
       const tables = await sql.getAll<{ name: string }>(
         `SELECT name FROM pragma_table_list WHERE type IN ('table', 'shadow') ORDER BY name`,
       );

@@ -4,7 +4,7 @@ import type { TestApp } from './create-test-app';
 
 /** Stores `text` as the item's article, as if its page had been fetched. */
 export function saveArticleText({ services, clock }: TestApp, itemId: string, text: string) {
-  return services.database.write((sql) =>
+  return services.database.runTransaction((sql) =>
     saveArticles(sql, [
       {
         itemId,

@@ -35,7 +35,7 @@ export async function restoreBackup(
   const buckets = header.buckets.map((row) => ({ ...row, name: fields.parseBucketName(row.name) }));
   const tags = header.tags.map((row) => ({ ...row, name: fields.parseTagName(row.name) }));
 
-  await database.write(async (sql) => {
+  await database.runTransaction(async (sql) => {
     const wasLibraryEmpty = await isLibraryEmpty(sql);
     if (wasLibraryEmpty) {
       // A run recorded under the previous settings would use up today's digest.

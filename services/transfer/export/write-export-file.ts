@@ -29,7 +29,7 @@ export function writeExportFile(
   const fileName = `morrowmark-${getLocalDate(clock.getNow())}.${format}`;
 
   // One task holds the database queue throughout, which makes the file a consistent snapshot.
-  return database.read(async (sql) => {
+  return database.runQuery(async (sql) => {
     // The receiving app may read a shared file late, so it is kept until the next export.
     await fileStorage.clearDirectory('exports');
     try {

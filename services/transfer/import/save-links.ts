@@ -116,7 +116,7 @@ export function saveLinks(
     await deferPreviews(sql, itemIds);
   }
 
-  return database.write(async (sql) => {
+  return database.runTransaction(async (sql) => {
     const newLinks = await findNewLinks(sql, scaleProgress(reportProgress, 0, 0.15));
     if (newLinks.length + report.counts.duplicateCount === 0) {
       throw new UserError(

@@ -53,7 +53,7 @@ describe('watchLink', () => {
     await app.waitUntil(() => app.listFiles().length === 0);
 
     expect(
-      await app.services.database.read((sql) => sql.getAll('SELECT 1 FROM item_files')),
+      await app.services.database.runQuery((sql) => sql.getAll('SELECT 1 FROM item_files')),
     ).toEqual([]);
   });
 

@@ -74,7 +74,7 @@ describe('a version 1 database', () => {
     const statement = 'SELECT type, name, sql FROM sqlite_schema ORDER BY name';
     const [fixtureSchema, newSchema] = await Promise.all(
       [await openDatabaseFixture(), createTransferApp()].map(({ services }) =>
-        services.database.read((sql) => sql.getAll(statement)),
+        services.database.runQuery((sql) => sql.getAll(statement)),
       ),
     );
 

@@ -3,13 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { navigateToTab } from '@/hooks/navigation';
 import { runAction } from '@/hooks/run-action';
-import { showOverlay } from '@/hooks/stores/overlay-store';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { useServices } from '@/hooks/use-services';
 import { getNotifiedItemId } from '@/services/notifications/notification-ids';
 import type { NotificationResponse } from '@/types/notifier';
 
-import { SnoozeSheet } from '../reminders/SnoozeSheet';
+import { showSnoozeSheet } from '../reminders/SnoozeSheet';
 
 /** Acts on notification taps. Call it below the navigator; earlier taps wait in the notifier. */
 export function useNotificationResponses(): void {
@@ -26,9 +25,7 @@ export function useNotificationResponses(): void {
     }
     if (route === '/digest') navigateToTab(route);
     else router.navigate(route);
-    if (isActionable && action === 'snooze') {
-      await showOverlay(<SnoozeSheet itemIds={[item.id]} subtitle={item.title} />);
-    }
+    if (isActionable && action === 'snooze') showSnoozeSheet(item);
   });
 
   useEffect(
