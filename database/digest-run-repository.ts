@@ -1,7 +1,7 @@
 import type { DigestRun, RunKind } from '@/types/digest-run';
 import type { SqlConnection } from '@/types/sql';
 
-import { getJsonRows, insertRows, listJsonFields } from './statements';
+import { getJsonRows, getValue, insertRows, listJsonFields } from './statements';
 
 const COLUMNS = ['id', 'kind', 'runAt', 'localDate'] as const;
 
@@ -16,6 +16,10 @@ export async function getLatestRun(sql: SqlConnection, kind: RunKind): Promise<D
     [kind],
   );
   return run ?? null;
+}
+
+export function getLatestRunDate(sql: SqlConnection, kind: RunKind): Promise<string | null> {
+  return getValue(sql, 'SELECT max(localDate) FROM digest_runs WHERE kind = ?', [kind]);
 }
 
 export async function insertRuns(sql: SqlConnection, runs: readonly DigestRun[]): Promise<void> {

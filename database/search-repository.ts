@@ -1,25 +1,23 @@
 import type { SearchCursor, SearchQuery, SearchTier } from '@/types/search';
 import type { SqlConnection } from '@/types/sql';
-import { getSegments, getTokens } from '@/utils/search-text';
+import { getSegments } from '@/utils/search-text';
 
-import { buildArticleTerm, buildPrefixTerm } from './search-terms';
+import { buildTagAndArticleQuery } from './search-tag-query';
+import { buildArticleTerm, buildPrefixTerm, type TierQuery } from './search-terms';
 import { type Condition, JSON_LIST } from './statements';
-import { getTagSummaries } from './tag-repository';
 
 const TIERS: SearchTier[] = ['title', 'metadata', 'article', 'tagAndArticle'];
 
-const HAS_TAG = `EXISTS (
-  SELECT 1 FROM item_tags WHERE itemRowId = hits.rowid AND +tagId IN ${JSON_LIST})`;
+/** The tables that hold the hits of all earlier tiers. Metadata includes the title. */
+const EARLIER_TABLES: Record<SearchTier, string[]> = {
+  title: [],
+  metadata: ['title_search'],
+  article: ['metadata_search'],
+  tagAndArticle: ['metadata_search', 'article_search'],
+};
 
 export interface SearchHit extends SearchCursor {
   id: string;
-}
-
-/** The rows of `table` that match the FTS5 `expression` and satisfy `conditions`. */
-interface TierQuery {
-  table: string;
-  expression: string;
-  conditions: Condition[];
 }
 
 /** Returns up to `limit` hits after `cursor`: tier by tier, most recently added first. */
@@ -33,10 +31,24 @@ export async function findSearchHits(
   let hits: SearchHit[] = [];
   if (segments.length === 0) return hits;
 
+  const expression = segments.map(buildPrefixTerm).join(' AND ');
+  let articleTerms: string[] | null = null;
+  async function buildTierQuery(tier: SearchTier): Promise<TierQuery | null> {
+    if (tier === 'title') return { table: 'title_search', expression, conditions: [] };
+    if (tier === 'metadata') return { table: 'metadata_search', expression, conditions: [] };
+    articleTerms ??= await Promise.all(segments.map((segment) => buildArticleTerm(sql, segment)));
+    if (tier === 'tagAndArticle') return buildTagAndArticleQuery(sql, segments, articleTerms);
+    return { table: 'article_search', expression: articleTerms.join(' AND '), conditions: [] };
+  }
+
   for (const tier of TIERS.slice(cursor ? TIERS.indexOf(cursor.tier) : 0)) {
-    const tierQuery = hits.length < limit ? await buildTierQuery(sql, tier, segments) : null;
+    const tierQuery = hits.length < limit ? await buildTierQuery(tier) : null;
     if (!tierQuery) break;
-    const conditions = [...buildFilterConditions(query), ...tierQuery.conditions];
+    // On the first page, every hit of the earlier tiers is known and need not be searched again.
+    const exclusions = cursor
+      ? EARLIER_TABLES[tier].map((table) => excludeMatches(table, expression))
+      : [excludeRows(hits)];
+    const conditions = [...exclusions, ...buildFilterConditions(query), ...tierQuery.conditions];
     const rows = await sql.getAll<{ id: string; rowId: number }>(
       `SELECT items.id, items.rowId FROM ${tierQuery.table}(?) AS hits
        CROSS JOIN items ON items.rowId = hits.rowid
@@ -65,66 +77,12 @@ export async function getArticleTexts(
   return new Map(rows.map(({ itemId, text }) => [itemId, text]));
 }
 
-async function buildTierQuery(
-  sql: SqlConnection,
-  tier: SearchTier,
-  segments: string[],
-): Promise<TierQuery | null> {
-  const expression = segments.map(buildPrefixTerm).join(' AND ');
-  if (tier === 'title') return { table: 'title_search', expression, conditions: [] };
-  if (tier === 'metadata') {
-    const conditions = [excludeHits('title_search', expression)];
-    return { table: 'metadata_search', expression, conditions };
-  }
-
-  const conditions = [excludeHits('metadata_search', expression)];
-  if (tier === 'tagAndArticle') return buildTagAndArticleQuery(sql, segments, conditions);
-  const terms = await Promise.all(segments.map((segment) => buildArticleTerm(sql, segment)));
-  return { table: 'article_search', expression: terms.join(' AND '), conditions };
+function excludeRows(hits: SearchHit[]): Condition {
+  const rowIds = hits.map(({ rowId }) => rowId);
+  return { clause: `+hits.rowid NOT IN ${JSON_LIST}`, parameters: [JSON.stringify(rowIds)] };
 }
 
-/** Finds the items that need a tag for one word and the article for another. */
-async function buildTagAndArticleQuery(
-  sql: SqlConnection,
-  segments: string[],
-  conditions: Condition[],
-): Promise<TierQuery | null> {
-  if (segments.length < 2) return null;
-  const tags = (await getTagSummaries(sql)).map(({ id, name }) => ({
-    id,
-    tokens: getSegments(name).flatMap(getTokens),
-  }));
-  const tagIdLists = segments.map((segment) =>
-    tags.filter(({ tokens }) => matchesTokens(segment, tokens)).map(({ id }) => id),
-  );
-  if (tagIdLists.flat().length === 0) return null;
-
-  const terms = await Promise.all(segments.map((segment) => buildArticleTerm(sql, segment)));
-  const words = terms.map((term, index) => ({ term, tagIds: tagIdLists[index] ?? [] }));
-  const requiredTerms = words.filter(({ tagIds }) => tagIds.length === 0).map(({ term }) => term);
-  const tagOrArticleConditions = words
-    .filter(({ tagIds }) => tagIds.length > 0)
-    .map(({ term, tagIds }) => ({
-      clause: `(${HAS_TAG} OR +hits.rowid IN (SELECT rowid FROM article_search(?)))`,
-      parameters: [JSON.stringify(tagIds), term],
-    }));
-  return {
-    table: 'article_search',
-    expression: requiredTerms.join(' AND ') || terms.join(' OR '),
-    conditions: [
-      { clause: HAS_TAG, parameters: [JSON.stringify(tagIdLists.flat())] },
-      ...tagOrArticleConditions,
-      ...conditions,
-      excludeHits('article_search', terms.join(' AND ')),
-    ],
-  };
-}
-
-function matchesTokens(segment: string, tokens: string[]): boolean {
-  return getTokens(segment).every((prefix) => tokens.some((token) => token.startsWith(prefix)));
-}
-
-function excludeHits(table: string, expression: string): Condition {
+function excludeMatches(table: string, expression: string): Condition {
   return { clause: `+hits.rowid NOT IN (SELECT rowid FROM ${table}(?))`, parameters: [expression] };
 }
 

@@ -1,7 +1,7 @@
 import type { SqlConnection } from '@/types/sql';
 import { getTokens } from '@/utils/search-text';
 
-import { getColumn } from './statements';
+import { type Condition, getColumn } from './statements';
 
 /** The longest prefix that `article_search` has an index for. */
 const MAX_INDEXED_PREFIX_LENGTH = 4;
@@ -14,6 +14,13 @@ const WORDS_WITH_PREFIX = `WITH RECURSIVE words (word) AS (
     SELECT ${selectFirstWordFrom('word || char(1)')} FROM words WHERE word IS NOT NULL
     LIMIT ${MAX_EXPANSION_COUNT + 1})
   SELECT word FROM words WHERE word IS NOT NULL`;
+
+/** The rows of `table` that match the FTS5 `expression` and satisfy `conditions`. */
+export interface TierQuery {
+  table: string;
+  expression: string;
+  conditions: Condition[];
+}
 
 /** Tokens never contain a double quote, so quoting leaves no typed character as query syntax. */
 export function buildPrefixTerm(segment: string): string {

@@ -2,10 +2,13 @@ import type { SqlConnection } from '@/types/sql';
 import type { Tag, TagSummary } from '@/types/tag';
 
 import { indexItems } from './search-index-repository';
-import { getColumn, insertRows, JSON_LIST } from './statements';
+import { getColumn, getJsonRows, insertRows, JSON_LIST, listJsonFields } from './statements';
 
 export function getTagSummaries(sql: SqlConnection): Promise<TagSummary[]> {
-  return sql.getAll('SELECT id, name, activeCount FROM tags ORDER BY name');
+  return getJsonRows(
+    sql,
+    `SELECT json_object(${listJsonFields('tags', ['id', 'name', 'activeCount'])}) FROM tags ORDER BY name`,
+  );
 }
 
 export function getTagsByName(sql: SqlConnection, names: readonly string[]): Promise<Tag[]> {

@@ -1,13 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { type Colors, COLORS, type ColorScheme } from '@/constants/colors';
 
-import { useSettingsStore } from './stores/settings-store';
+export const ThemeContext = createContext<ColorScheme>('light');
 
 export function useThemeScheme(): ColorScheme {
-  const preference = useSettingsStore((settings) => settings.theme);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return preference === 'system' ? systemScheme : preference;
+  return use(ThemeContext);
 }
 
 export function useColors(): Colors {

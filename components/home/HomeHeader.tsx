@@ -17,6 +17,7 @@ export function HomeHeader() {
         variant="appTitle"
         allowFontScaling={false}
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.title}
       >
         Morrowmark
@@ -42,9 +43,8 @@ const styles = StyleSheet.create({
     minHeight: TOP_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingStart: SPACING.xl,
-    paddingEnd: SPACING.screenEdge,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.screenEdge,
   },
   title: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { ServicesContext } from '@/hooks/use-services';
 import type { Services } from '@/services/create-services';
 
 import { StartupGate } from './StartupGate';
+import { ThemeProvider } from './ThemeProvider';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
   const [queryClient] = useState(createQueryClient);
@@ -27,7 +28,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
           {/* Article extraction blocks the thread, so it waits for a pause in touches. */}
           <SafeAreaProvider onTouchStart={reportUserActivity} onTouchMove={reportUserActivity}>
             <KeyboardProvider>
-              <StartupGate>{children}</StartupGate>
+              <ThemeProvider>
+                <StartupGate>{children}</StartupGate>
+              </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,5 +1,9 @@
 import { MAX_DIGEST_SIZE } from '@/constants/limits';
-import { getLatestRun, updateEntrySkipped } from '@/database/digest-run-repository';
+import {
+  getLatestRun,
+  getLatestRunDate,
+  updateEntrySkipped,
+} from '@/database/digest-run-repository';
 import { getItemSummaries } from '@/database/item-repository';
 import {
   countDigestQueue,
@@ -55,8 +59,8 @@ export function createDigestService({ database, clock }: ServiceContext) {
     });
   }
 
-  async function getLastDigestDate(): Promise<string | null> {
-    return (await database.runQuery((sql) => getLatestRun(sql, 'daily')))?.localDate ?? null;
+  function getLastDigestDate(): Promise<string | null> {
+    return database.runQuery((sql) => getLatestRunDate(sql, 'daily'));
   }
 
   /** Marks the row as handled for this run only; the item still counts as ignored. */

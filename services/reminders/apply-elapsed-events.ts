@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
 
-import { deleteRunsAfter, getLatestRun, insertRuns } from '@/database/digest-run-repository';
+import { deleteRunsAfter, getLatestRunDate, insertRuns } from '@/database/digest-run-repository';
 import {
   remapFutureDueTimes,
   resetDigestQueue,
@@ -66,8 +66,8 @@ async function loadCursor(
   return {
     settings,
     lastProcessedAt,
-    lastDigestDate: (await getLatestRun(sql, 'daily'))?.localDate ?? null,
-    lastReviewDate: (await getLatestRun(sql, 'weekly'))?.localDate ?? null,
+    lastDigestDate: await getLatestRunDate(sql, 'daily'),
+    lastReviewDate: await getLatestRunDate(sql, 'weekly'),
   };
 }
 

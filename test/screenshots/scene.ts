@@ -2,14 +2,15 @@ import type { Page } from '@playwright/test';
 
 import type { PreviewState } from '@/dev/stand-ins/preview-state';
 
-import { openPreview, test } from '../e2e/support/preview-test';
+import { expect, openPreview, test } from '../e2e/support/preview-test';
 
 const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
   { width: 430, height: 932 },
 ];
-const SETTLE_MS = 450;
+const FIRST_SETTLE_MS = 1200;
+const SETTLE_MS = 200;
 
 /** The accessible name of a control to press, or any other action. */
 export type Step = string | RegExp | ((page: Page) => Promise<unknown>);
@@ -27,6 +28,7 @@ export function captureScene(name: string, steps: Step[], { route, ...state }: S
       await (typeof step === 'function' ? step(page) : findControl(page, step).click());
     }
 
+    await page.waitForTimeout(FIRST_SETTLE_MS);
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       for (const colorScheme of ['dark', 'light'] as const) {
@@ -55,9 +57,16 @@ export function fillField(label: string, text: string): Step {
   return (page) => page.getByLabel(label, { exact: true }).last().fill(text);
 }
 
+/** Waits until two captures in a row are equal, so that no transition is caught midway. */
 async function saveScreenshot(page: Page, name: string): Promise<void> {
-  await page.waitForTimeout(SETTLE_MS);
-  await page.screenshot({ path: `screenshots/${name}.png` });
+  let previousImage: Buffer = Buffer.alloc(0);
+  await expect(async () => {
+    await page.waitForTimeout(SETTLE_MS);
+    const image = await page.screenshot({ path: `screenshots/${name}.png` });
+    const isStable = image.equals(previousImage);
+    previousImage = image;
+    expect(isStable).toBe(true);
+  }).toPass({ intervals: [0] });
 }
 
 /** A browser has no font scale, so this imitates 200%. It also scales text that a phone fixes. */

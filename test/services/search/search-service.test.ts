@@ -109,6 +109,17 @@ it('pages across tiers without a gap or a repeat', async () => {
   expect(results.map(({ item }) => item.title)).toEqual(['Link 1', 'Last']);
 });
 
+it('repeats no title hit among the articles of a later page', async () => {
+  const app = createTestApp();
+  for (const itemId of await app.saveLinks(30)) await saveArticleText(app, itemId, 'A link.');
+  await saveArticleText(app, await app.saveLink({ title: 'Last' }), 'A link.');
+  const { nextCursor } = await app.services.search.searchItems({ text: 'link' }, null);
+
+  const { results } = await app.services.search.searchItems({ text: 'link' }, nextCursor);
+
+  expect(results.map(({ item }) => item.title)).toEqual(['Last']);
+});
+
 it('marks the match in a title', async () => {
   const app = createTestApp();
   await app.saveLink({ title: 'Un café 在北京喝' });
