@@ -15,6 +15,14 @@ interface SearchDocument {
   text: string;
 }
 
+/**
+ * Converts an expression for `items.rowId` to a search rowid, or back. The newest item has the
+ * lowest one, because FTS5 reads its matches several times faster forwards than backwards.
+ */
+export function mirrorRowId(expression: string): string {
+  return `(268435455 - ${expression})`;
+}
+
 /** Rebuilds the title and metadata entries of `itemIds`. */
 export async function indexItems(sql: SqlConnection, itemIds: readonly string[]): Promise<void> {
   for (const batchIds of splitIntoChunks(itemIds, INDEX_BATCH_SIZE)) {
@@ -22,7 +30,7 @@ export async function indexItems(sql: SqlConnection, itemIds: readonly string[])
       `SELECT id, title, url, concat_ws(' ', note, (
          SELECT group_concat(name, ' ') FROM item_tags JOIN tags ON tags.id = tagId
          WHERE itemRowId = items.rowId)) AS details
-       FROM items WHERE id IN ${JSON_LIST} ORDER BY rowId`,
+       FROM items WHERE id IN ${JSON_LIST} ORDER BY rowId DESC`,
       [JSON.stringify(batchIds)],
     );
     const titles = rows.map(({ id, title }) => ({ itemId: id, text: title }));
@@ -44,7 +52,7 @@ export async function indexArticles(sql: SqlConnection, itemIds: readonly string
     const rows = await sql.getAll<SearchDocument & { url: string }>(
       `SELECT itemId, url, concat_ws(' ', title, note, text) AS text
        FROM readable_texts JOIN items ON id = itemId
-       WHERE itemId IN ${JSON_LIST} ORDER BY items.rowId`,
+       WHERE itemId IN ${JSON_LIST} ORDER BY items.rowId DESC`,
       [JSON.stringify(batchIds)],
     );
     const documents = rows.map(({ itemId, url, text }) => ({
@@ -55,6 +63,7 @@ export async function indexArticles(sql: SqlConnection, itemIds: readonly string
   }
 }
 
+/** `documents` must be newest first: FTS5 writes a segment whenever a rowid decreases. */
 function replaceDocuments(
   sql: SqlConnection,
   table: string,
@@ -66,7 +75,7 @@ function replaceDocuments(
     ['itemId', 'tokens'],
     rows,
     `INSERT OR REPLACE INTO ${table} (rowid, tokens)
-     SELECT items.rowId, batch.tokens FROM batch CROSS JOIN items ON items.id = batch.itemId`,
+     SELECT ${mirrorRowId('items.rowId')}, batch.tokens FROM batch CROSS JOIN items ON items.id = batch.itemId`,
   );
 }
 

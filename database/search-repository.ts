@@ -2,8 +2,9 @@ import type { SearchCursor, SearchQuery, SearchTier } from '@/types/search';
 import type { SqlConnection } from '@/types/sql';
 import { getSegments } from '@/utils/search-text';
 
+import { mirrorRowId } from './search-index-repository';
 import { buildTagAndArticleQuery } from './search-tag-query';
-import { buildArticleTerm, buildPrefixTerm, type TierQuery } from './search-terms';
+import { buildArticleTerm, buildPrefixTerm, HIT_ROW_ID, type TierQuery } from './search-terms';
 import { type Condition, JSON_LIST } from './statements';
 
 const TIERS: SearchTier[] = ['title', 'metadata', 'article', 'tagAndArticle'];
@@ -49,11 +50,12 @@ export async function findSearchHits(
       ? EARLIER_TABLES[tier].map((table) => excludeMatches(table, expression))
       : [excludeRows(hits)];
     const conditions = [...exclusions, ...buildFilterConditions(query), ...tierQuery.conditions];
+    const filter = conditions.map(({ clause }) => clause).join(' AND ');
     const rows = await sql.getAll<{ id: string; rowId: number }>(
       `SELECT items.id, items.rowId FROM ${tierQuery.table}(?) AS hits
-       CROSS JOIN items ON items.rowId = hits.rowid
-       WHERE hits.rowid < ? AND ${conditions.map(({ clause }) => clause).join(' AND ')}
-       ORDER BY hits.rowid DESC LIMIT ?`,
+       CROSS JOIN items ON items.rowId = ${HIT_ROW_ID}
+       WHERE hits.rowid > ${mirrorRowId('?')} AND ${filter}
+       ORDER BY hits.rowid LIMIT ?`,
       [
         tierQuery.expression,
         tier === cursor?.tier ? cursor.rowId : Number.MAX_SAFE_INTEGER,
@@ -79,7 +81,7 @@ export async function getArticleTexts(
 
 function excludeRows(hits: SearchHit[]): Condition {
   const rowIds = hits.map(({ rowId }) => rowId);
-  return { clause: `+hits.rowid NOT IN ${JSON_LIST}`, parameters: [JSON.stringify(rowIds)] };
+  return { clause: `${HIT_ROW_ID} NOT IN ${JSON_LIST}`, parameters: [JSON.stringify(rowIds)] };
 }
 
 function excludeMatches(table: string, expression: string): Condition {
@@ -91,11 +93,11 @@ function buildFilterConditions({ status, bucketId }: SearchQuery): Condition[] {
   const conditions: Condition[] = [{ clause: 'items.deletedAt IS NULL', parameters: [] }];
   if (status !== undefined) conditions.push({ clause: 'items.status = ?', parameters: [status] });
   if (status === 'snoozed') {
-    const clause = `+hits.rowid IN (SELECT rowId FROM items WHERE status = 'snoozed' AND deletedAt IS NULL)`;
+    const clause = `${HIT_ROW_ID} IN (SELECT rowId FROM items WHERE status = 'snoozed' AND deletedAt IS NULL)`;
     conditions.push({ clause, parameters: [] });
   }
   if (bucketId !== undefined) {
-    const clause = '+hits.rowid IN (SELECT rowId FROM items WHERE bucketId IS ?)';
+    const clause = `${HIT_ROW_ID} IN (SELECT rowId FROM items WHERE bucketId IS ?)`;
     conditions.push({ clause, parameters: [bucketId] });
   }
   return conditions;

@@ -1,12 +1,12 @@
 import type { SqlConnection } from '@/types/sql';
 import { getSegments, getTokens } from '@/utils/search-text';
 
-import type { TierQuery } from './search-terms';
+import { HIT_ROW_ID, type TierQuery } from './search-terms';
 import { JSON_LIST } from './statements';
 import { getTagSummaries } from './tag-repository';
 
 const HAS_TAG = `EXISTS (
-  SELECT 1 FROM item_tags WHERE itemRowId = hits.rowid AND +tagId IN ${JSON_LIST})`;
+  SELECT 1 FROM item_tags WHERE itemRowId = ${HIT_ROW_ID} AND +tagId IN ${JSON_LIST})`;
 
 /**
  * Finds the items that need a tag for one word and the article for another.

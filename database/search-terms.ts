@@ -1,7 +1,11 @@
 import type { SqlConnection } from '@/types/sql';
 import { getTokens } from '@/utils/search-text';
 
+import { mirrorRowId } from './search-index-repository';
 import { type Condition, getColumn } from './statements';
+
+/** The `items.rowId` of the current row of `hits`, the search table in every tier's query. */
+export const HIT_ROW_ID = mirrorRowId('hits.rowid');
 
 /** The longest prefix that `article_search` has an index for. */
 const MAX_INDEXED_PREFIX_LENGTH = 4;

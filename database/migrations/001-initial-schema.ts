@@ -130,11 +130,12 @@ CREATE VIRTUAL TABLE article_words USING fts5vocab (article_search, instance);
 -- Holds a whole batch of restored articles, which halves the time to index them.
 INSERT INTO article_search (article_search, rank) VALUES ('hashsize', 16000000);
 
+-- Search rowids count down; see mirrorRowId.
 CREATE TRIGGER unindex_item AFTER DELETE ON items
 BEGIN
-  DELETE FROM title_search WHERE rowid = OLD.rowId;
-  DELETE FROM metadata_search WHERE rowid = OLD.rowId;
-  DELETE FROM article_search WHERE rowid = OLD.rowId;
+  DELETE FROM title_search WHERE rowid = 268435455 - OLD.rowId;
+  DELETE FROM metadata_search WHERE rowid = 268435455 - OLD.rowId;
+  DELETE FROM article_search WHERE rowid = 268435455 - OLD.rowId;
 END;
 `;
 
