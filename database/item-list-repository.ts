@@ -23,6 +23,8 @@ const LIST_ORDERS = {
 // Reading time is rounded up, so this is the last count that displays under the limit.
 const MAX_SHORT_READ_WORD_COUNT = (SHORT_READ_MINUTES - 1) * WORDS_PER_MINUTE;
 
+const MAX_RARE_TAG_ITEM_COUNT = 300;
+
 const INBOX_FILTERS = {
   all: `status = 'active'`,
   snoozed: `status = 'snoozed'`,
@@ -35,7 +37,7 @@ export async function getItemPage(
   cursor: ItemListCursor | null,
 ): Promise<ItemPage> {
   const { column, direction } = getListOrder(query);
-  const { clause, parameters } = getListSource(query);
+  const { clause, parameters } = getListSource(query, await isRareTagList(sql, query));
   const cursorClause = `AND (${column}, rowId) ${direction === 'ASC' ? '>' : '<'} (?, ?)`;
   const rows = await sql.getAll<ItemListCursor & { id: string }>(
     `SELECT id, rowId, ${column} AS sortKey ${clause} ${cursor ? cursorClause : ''}
@@ -75,7 +77,7 @@ export function countArchivedItems(
 
 /** Counts the items in `scope` of any status. */
 export function countScopeItems(sql: SqlConnection, scope: InboxScope): Promise<number> {
-  const { clause, parameters } = getScopeCondition(scope);
+  const { clause, parameters } = getScopeCondition(scope, true);
   return getValue(
     sql,
     `SELECT count(*) FROM items WHERE deletedAt IS NULL AND ${clause}`,
@@ -88,22 +90,31 @@ function getListOrder(query: ItemListQuery): ListOrder {
   return LIST_ORDERS[query.filter === 'snoozed' ? 'dueSoonest' : query.sort];
 }
 
-function getListSource(query: ItemListQuery): Condition {
-  const source = `FROM items INDEXED BY ${getListOrder(query).index} WHERE`;
+/** Reading a rare tag's items and sorting them is faster than scanning the list for them. */
+async function isRareTagList(sql: SqlConnection, query: ItemListQuery): Promise<boolean> {
+  if (query.list !== 'inbox' || query.scope.type !== 'tag') return false;
+  const statement = `SELECT NOT EXISTS (
+    SELECT 1 FROM item_tags WHERE tagId = ? LIMIT 1 OFFSET ${MAX_RARE_TAG_ITEM_COUNT})`;
+  return (await getValue<number>(sql, statement, [query.scope.tagId])) === 1;
+}
+
+function getListSource(query: ItemListQuery, isRareTag = false): Condition {
+  const access = isRareTag ? 'NOT INDEXED' : `INDEXED BY ${getListOrder(query).index}`;
+  const source = `FROM items ${access} WHERE`;
   switch (query.list) {
     case 'archive':
       return { clause: `${source} deletedAt IS NULL AND status = 'archived'`, parameters: [] };
     case 'deleted':
       return { clause: `${source} deletedAt IS NOT NULL`, parameters: [] };
     case 'inbox': {
-      const { clause, parameters } = getScopeCondition(query.scope);
+      const { clause, parameters } = getScopeCondition(query.scope, isRareTag);
       const filter = INBOX_FILTERS[query.filter];
       return { clause: `${source} deletedAt IS NULL AND ${filter} AND ${clause}`, parameters };
     }
   }
 }
 
-function getScopeCondition(scope: InboxScope): Condition {
+function getScopeCondition(scope: InboxScope, startsFromTag: boolean): Condition {
   switch (scope.type) {
     case 'all':
       return { clause: 'TRUE', parameters: [] };
@@ -111,7 +122,9 @@ function getScopeCondition(scope: InboxScope): Condition {
       return { clause: 'bucketId IS ?', parameters: [scope.bucketId] };
     case 'tag':
       return {
-        clause: '+rowId IN (SELECT itemRowId FROM item_tags WHERE tagId = ?)',
+        clause: startsFromTag
+          ? 'rowId IN (SELECT itemRowId FROM item_tags WHERE tagId = ?)'
+          : 'EXISTS (SELECT 1 FROM item_tags WHERE tagId = ? AND itemRowId = items.rowId)',
         parameters: [scope.tagId],
       };
   }

@@ -24,14 +24,18 @@ export async function getFirst<Row>(
   return row ?? null;
 }
 
-/** Returns the first column of every row. */
+/** Returns the values of a statement that has one column. One string crosses to JavaScript. */
 export async function getColumn<Value extends SqlValue>(
   sql: SqlConnection,
   statement: string,
   parameters?: SqlValue[],
 ): Promise<Value[]> {
-  const rows = await sql.getAll<Record<string, Value>>(statement, parameters);
-  return rows.flatMap((row) => Object.values(row));
+  const values = await getValue<string>(
+    sql,
+    `WITH result (value) AS (${statement}) SELECT json_group_array(value) FROM result`,
+    parameters,
+  );
+  return JSON.parse(values) as Value[];
 }
 
 /** Returns the single value of a statement that always yields one row, such as an aggregate. */
@@ -40,7 +44,8 @@ export async function getValue<Value extends SqlValue>(
   statement: string,
   parameters?: SqlValue[],
 ): Promise<Value> {
-  const [value] = await getColumn<Value>(sql, statement, parameters);
+  const row = await getFirst<Record<string, Value>>(sql, statement, parameters);
+  const [value] = Object.values(row ?? {});
   if (value === undefined) throw new Error(`Expected one row, got none from: ${statement}`);
   return value;
 }

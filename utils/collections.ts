@@ -28,8 +28,9 @@ export function selectFirst<Value>(
 ): Value[] {
   const selection: Value[] = [];
   for (const value of values) {
+    const lastValue = selection[count - 1];
+    if (lastValue !== undefined && compare(lastValue, value) <= 0) continue;
     const index = selection.findLastIndex((selected) => compare(selected, value) <= 0) + 1;
-    if (index === count) continue;
     selection.splice(index, 0, value);
     selection.length = Math.min(selection.length, count);
   }

@@ -1,12 +1,11 @@
 import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
 
 export const DAYS_PER_WEEK = 7;
 const MINUTES_PER_DAY = 24 * 60;
 
 /** Returns the `yyyy-MM-dd` date of `instant` in the device's time zone. */
 export function getLocalDate(instant: Date): string {
-  return formatISO(instant, { representation: 'date' });
+  return `${instant.getFullYear()}-${padNumber(instant.getMonth() + 1)}-${padNumber(instant.getDate())}`;
 }
 
 /** Returns the `HH:mm` time of `instant` in the device's time zone. */
@@ -16,8 +15,9 @@ export function getLocalTime(instant: Date): string {
 
 /** A nonexistent `time` moves forward and a repeated one uses the first, as `Date` specifies. */
 export function getLocalInstant(localDate: string, time: string): Date {
-  const [year = 0, month = 1, day = 1] = localDate.split('-').map(Number);
-  return new Date(year, month - 1, day, 0, getMinuteOfDay(time));
+  const year = Number(localDate.slice(0, 4));
+  const monthIndex = Number(localDate.slice(5, 7)) - 1;
+  return new Date(year, monthIndex, Number(localDate.slice(8)), 0, getMinuteOfDay(time));
 }
 
 /** Stands for a whole date. Noon always exists, whereas some time zones skip midnight. */
@@ -37,7 +37,9 @@ export function getMinuteOfDay(time: string): number {
 /** Converts minutes after midnight to an `HH:mm` time, wrapping around the day. */
 export function getTimeOfDay(minuteOfDay: number): string {
   const minute = (minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return [Math.floor(minute / 60), minute % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+  return `${padNumber(Math.floor(minute / 60))}:${padNumber(minute % 60)}`;
+}
+
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
 }

@@ -7,10 +7,8 @@ import { Introduction } from '@/components/introduction/Introduction';
 import { SelectionHeader } from '@/components/selection/SelectionHeader';
 import { Screen } from '@/components/ui/Screen';
 import { useIntroduction } from '@/hooks/use-settings';
-import { useColors } from '@/hooks/use-theme';
 
 export default function TabsLayout() {
-  const backgroundColor = useColors().background;
   const introduction = useIntroduction();
   return (
     <>
@@ -21,11 +19,7 @@ export default function TabsLayout() {
           </SelectionHeader>
           <Tabs
             tabBar={(props) => <HomeTabBar {...props} />}
-            screenOptions={{
-              headerShown: false,
-              tabBarPosition: 'top',
-              sceneStyle: { backgroundColor },
-            }}
+            screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
           >
             <Tabs.Screen name="index" options={{ title: 'Active' }} />
             <Tabs.Screen name="digest" options={{ title: 'Digest' }} />

@@ -1,7 +1,7 @@
 import { getItems, updateItems } from '@/database/item-repository';
 import type { Item, ItemPatch } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
-import { getKeys, pickFields, removeDuplicates } from '@/utils/collections';
+import { getKeys, pickFields } from '@/utils/collections';
 
 /** Applies a patch to each item as an edit at `now`. Returns the inverse patches by item id. */
 export async function patchItems(
@@ -11,9 +11,16 @@ export async function patchItems(
   getPatch: (item: Item) => ItemPatch,
 ): Promise<Map<string, ItemPatch>> {
   const updatedAt = now.toISOString();
-  const changes = (await getItems(sql, itemIds)).map((item) => ({ item, patch: getPatch(item) }));
-  const fields = removeDuplicates(changes.flatMap(({ patch }) => getKeys(patch)));
-  const updatedItems = changes.map(({ item, patch }) => ({ ...item, ...patch, updatedAt }));
-  await updateItems(sql, [...fields, 'updatedAt'], updatedItems);
-  return new Map(changes.map(({ item, patch }) => [item.id, pickFields(item, getKeys(patch))]));
+  const items = await getItems(sql, itemIds);
+  const inversePatches = new Map<string, ItemPatch>();
+  const fields = new Set<keyof ItemPatch>(['updatedAt']);
+  for (const item of items) {
+    const patch = getPatch(item);
+    const patchFields = getKeys(patch);
+    patchFields.forEach((field) => fields.add(field));
+    inversePatches.set(item.id, pickFields(item, patchFields));
+    Object.assign(item, patch, { updatedAt });
+  }
+  await updateItems(sql, [...fields], items);
+  return inversePatches;
 }

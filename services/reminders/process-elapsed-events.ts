@@ -35,6 +35,7 @@ export function processElapsedEvents(state: ReminderState, now: Date): ReplayRes
   const changedItems = new Set<ReminderItem>();
   const runs: DigestRun[] = [];
   let { lastDigestDate } = state;
+  const timerItems = items.filter(hasTimer);
   let surfacedItems = items.filter((item) => state.surfacedItemIds.includes(item.id));
 
   function updateItem(item: ReminderItem, patch: Partial<ReminderItem>): void {
@@ -44,9 +45,8 @@ export function processElapsedEvents(state: ReminderState, now: Date): ReplayRes
   // Timers do not affect each other, so only their order relative to the runs matters.
   function processTimers(until: Date): void {
     const untilInstant = until.toISOString();
-    for (const item of items) {
-      const hasTimer = item.status === 'snoozed' || item.reminderMode === 'custom';
-      if (!hasTimer || item.dueAt === null || item.dueAt > untilInstant) continue;
+    for (const item of timerItems) {
+      if (!hasTimer(item) || item.dueAt === null || item.dueAt > untilInstant) continue;
       const patch = getTimerPatch(item, new Date(item.dueAt), until, { settings, lastDigestDate });
       if (patch) updateItem(item, patch);
     }
@@ -81,6 +81,10 @@ export function processElapsedEvents(state: ReminderState, now: Date): ReplayRes
   }
   processTimers(now);
   return { changedItems: [...changedItems], runs };
+}
+
+function hasTimer(item: ReminderItem): boolean {
+  return item.status === 'snoozed' || item.reminderMode === 'custom';
 }
 
 /** A snooze ends at `dueAt`, but quiet hours can hold its reminder back past `until`. */

@@ -16,6 +16,10 @@ function readManifest(): string {
   return readNativeFile('android/app/src/main/AndroidManifest.xml');
 }
 
+function readMainActivity(): string {
+  return readNativeFile('android/app/src/main/java/app/morrowmark/MainActivity.kt');
+}
+
 // Prebuild only writes text, so it needs no native SDK.
 beforeAll(() => {
   for (const entry of ['app.json', 'package.json', 'plugins', 'assets/images']) {
@@ -54,10 +58,14 @@ describe('Android', () => {
     ]);
   });
 
-  it('drops a replayed share before the activity is created', () => {
-    expect(readNativeFile('android/app/src/main/java/app/morrowmark/MainActivity.kt')).toMatch(
-      /isRestored &&[^}]+ACTION_MAIN\)\s+}\s+super\.onCreate/,
+  it('keeps a share that arrives while React is starting', () => {
+    expect(readMainActivity()).toMatch(
+      /fun onNewIntent[^}]+ExpoShareIntentSingleton\.intent = intent/,
     );
+  });
+
+  it('drops a replayed share before the activity is created', () => {
+    expect(readMainActivity()).toMatch(/isRestored &&[^}]+ACTION_MAIN\)\s+}\s+super\.onCreate/);
   });
 });
 

@@ -75,6 +75,19 @@ describe('lists', () => {
     expect(items.map((item) => item.title)).toEqual(['Link 2', 'Link 1']);
   });
 
+  it.each([2, 302])('lists only the items of a tag that %i items have', async (taggedCount) => {
+    const app = createTestApp();
+    const changes = { addedNames: ['tagged'], removedNames: [] };
+    await app.services.items.changeTags(await app.saveLinks(taggedCount), changes);
+    await app.saveLink({ title: 'Untagged' });
+    const [{ id: tagId = '' } = {}] = await app.services.tags.getTags();
+
+    const scope = { type: 'tag', tagId } as const;
+    const titles = await getTitles(app, { list: 'inbox', scope, filter: 'all', sort: 'newest' });
+
+    expect(titles.slice(0, 2)).toEqual([`Link ${taggedCount}`, `Link ${taggedCount - 1}`]);
+  });
+
   it('sorts items without a reminder last by due time', async () => {
     const app = createTestApp();
     await app.saveLink({ title: 'None', reminder: { mode: 'none' } });
