@@ -1,9 +1,10 @@
+import type { DigestRun } from '@/types/digest-run';
 import type { Item } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
 
 import { DIGEST_RUN_JSON } from './digest-run-repository';
 import { ITEM_JSON } from './item-columns';
-import { getColumn, JSON_LIST, listJsonFields } from './statements';
+import { getJsonRows, JSON_LIST, listJsonFields } from './statements';
 
 type ExportedItemKey = Pick<Item, 'id' | 'bucketId'>;
 
@@ -55,8 +56,8 @@ export async function getBackupItemTexts(
   );
 }
 
-export function getBackupRunTexts(sql: SqlConnection): Promise<string[]> {
-  return getColumn(sql, `SELECT ${DIGEST_RUN_JSON} FROM digest_runs ORDER BY localDate, kind`);
+export function getAllRuns(sql: SqlConnection): Promise<DigestRun[]> {
+  return getJsonRows(sql, `SELECT ${DIGEST_RUN_JSON} FROM digest_runs ORDER BY localDate, kind`);
 }
 
 function appendMember(objectText: string, name: string, valueText: string): string {

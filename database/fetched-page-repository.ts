@@ -1,7 +1,7 @@
 import type { FetchedPage, JobQuery } from '@/types/preview';
 import type { SqlConnection } from '@/types/sql';
 
-import { getColumn, getValue, insertRows, JSON_LIST } from './statements';
+import { getValue, insertRows, JSON_LIST } from './statements';
 
 const PAGE_COLUMNS = ['itemId', 'fileName', 'finalUrl', 'contentType'] as const;
 const PAGES_OF_LIVE_ITEMS = `FROM fetched_pages CROSS JOIN items ON items.id = itemId
@@ -33,5 +33,5 @@ export function recordExtractionAttempt(sql: SqlConnection, itemId: string): Pro
 /** Returns false if the row is already gone, because its item was removed. */
 export async function deleteFetchedPage(sql: SqlConnection, fileName: string): Promise<boolean> {
   const statement = 'DELETE FROM fetched_pages WHERE fileName = ? RETURNING itemId';
-  return (await getColumn(sql, statement, [fileName])).length > 0;
+  return (await sql.getAll(statement, [fileName])).length > 0;
 }

@@ -24,7 +24,7 @@ export async function getFirst<Row>(
   return row ?? null;
 }
 
-/** Returns the values of a statement that has one column. One string crosses to JavaScript. */
+/** Returns the values of a SELECT that has one column. One string crosses to JavaScript. */
 export async function getColumn<Value extends SqlValue>(
   sql: SqlConnection,
   statement: string,

@@ -1,10 +1,6 @@
 import { ARTICLE_BATCH_SIZE } from '@/constants/transfer-limits';
 import { getBuckets } from '@/database/bucket-repository';
-import {
-  getBackupItemTexts,
-  getBackupRunTexts,
-  getExportedItemKeys,
-} from '@/database/export-repository';
+import { getAllRuns, getBackupItemTexts, getExportedItemKeys } from '@/database/export-repository';
 import { SCHEMA_VERSION } from '@/database/migrations';
 import { getSettings } from '@/database/settings-repository';
 import { getTagSummaries } from '@/database/tag-repository';
@@ -34,6 +30,6 @@ export async function writeBackup(sql: SqlConnection, output: ExportOutput): Pro
     await output.reportProgress((index + 1) / batches.length);
   }
 
-  const runTexts = await getBackupRunTexts(sql);
+  const runTexts = (await getAllRuns(sql)).map((run) => JSON.stringify(run));
   await output.appendText(`\n],\n"digestRuns":[\n${runTexts.join(',\n')}\n]}\n`);
 }
