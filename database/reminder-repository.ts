@@ -6,6 +6,8 @@ import { getColumn, getJsonRows, getValue, JSON_LIST, updateRows } from './state
 
 export type CustomReminder = Pick<Item, 'id' | 'title' | 'note'> & { dueAt: string };
 
+type ReplayedColumn = (typeof REPLAYED_COLUMNS)[number];
+
 // Each source repeats the condition of its partial index, as SQLite requires.
 const DIGEST_QUEUE = `items INDEXED BY items_by_digest_order
   WHERE deletedAt IS NULL AND status = 'active' AND reminderMode = 'digest'`;
@@ -27,19 +29,20 @@ export async function updateReminderItems(
   previousItems: readonly ReminderItem[],
   changedItems: readonly ReminderItem[],
 ): Promise<void> {
-  const previousStatuses = new Map(previousItems.map(({ id, status }) => [id, status]));
-  function hasNewStatus({ id, status }: ReminderItem): boolean {
-    return status !== previousStatuses.get(id);
+  const previousById = new Map(previousItems.map((item) => [item.id, item]));
+  // Assigning a column rewrites its indexes even if the value is the same, so items are grouped by
+  // the columns that changed.
+  const groups = new Map<string, { columns: ReplayedColumn[]; items: ReminderItem[] }>();
+  for (const item of changedItems) {
+    const previousItem = previousById.get(item.id);
+    const columns = REPLAYED_COLUMNS.filter((column) => item[column] !== previousItem?.[column]);
+    const group = groups.get(columns.join()) ?? { columns, items: [] };
+    group.items.push(item);
+    groups.set(columns.join(), group);
   }
-  // Assigning status rewrites most indexes, even when its value stays the same.
-  const otherColumns = REPLAYED_COLUMNS.filter((column) => column !== 'status');
-  await updateRows(sql, 'items', REPLAYED_COLUMNS, changedItems.filter(hasNewStatus));
-  await updateRows(
-    sql,
-    'items',
-    otherColumns,
-    changedItems.filter((item) => !hasNewStatus(item)),
-  );
+  for (const { columns, items } of groups.values()) {
+    if (columns.length > 0) await updateRows(sql, 'items', columns, items);
+  }
 }
 
 /** Returns the first `limit` active digest items that are due by `until`, in digest order. */

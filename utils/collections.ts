@@ -20,6 +20,22 @@ export function pickFields<Source, Key extends keyof Source>(
   return Object.fromEntries(keys.map((key) => [key, source[key]])) as Pick<Source, Key>;
 }
 
+/** Inserts `value` into `sortedValues`, after any values that compare equal to it. */
+export function insertSorted<Value>(
+  sortedValues: Value[],
+  value: Value,
+  compare: (a: Value, b: Value) => number,
+): void {
+  let low = 0;
+  let high = sortedValues.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compare(sortedValues[middle] as Value, value) <= 0) low = middle + 1;
+    else high = middle;
+  }
+  sortedValues.splice(low, 0, value);
+}
+
 /** Returns the first `count` values in the order of `compare`, without sorting them all. */
 export function selectFirst<Value>(
   values: readonly Value[],
@@ -30,8 +46,7 @@ export function selectFirst<Value>(
   for (const value of values) {
     const lastValue = selection[count - 1];
     if (lastValue !== undefined && compare(lastValue, value) <= 0) continue;
-    const index = selection.findLastIndex((selected) => compare(selected, value) <= 0) + 1;
-    selection.splice(index, 0, value);
+    insertSorted(selection, value, compare);
     selection.length = Math.min(selection.length, count);
   }
   return selection;

@@ -4,7 +4,7 @@ import type { CustomReminder } from '@/database/reminder-repository';
 import type { DigestRun } from '@/types/digest-run';
 import type { PlannedNotification } from '@/types/notifier';
 import type { Settings } from '@/types/settings';
-import { collapseWhitespace, formatCount, truncateText } from '@/utils/text';
+import { formatCount, truncateText } from '@/utils/text';
 
 import { processElapsedEvents, type ReminderState } from '../reminders/process-elapsed-events';
 import { applyQuietHours } from '../reminders/quiet-hours';
@@ -74,7 +74,7 @@ function buildRunNotification({ id, kind, runAt, itemIds }: DigestRun): PlannedN
 }
 
 function buildItemNotification(reminder: CustomReminder, settings: Settings): PlannedNotification {
-  const noteExcerpt = truncateText(collapseWhitespace(reminder.note), MAX_NOTE_EXCERPT_LENGTH);
+  const noteExcerpt = truncateText(reminder.note, MAX_NOTE_EXCERPT_LENGTH);
   return {
     id: getItemNotificationId(reminder.id),
     fireAt: applyQuietHours(new Date(reminder.dueAt), settings),

@@ -1,12 +1,11 @@
 import type { ReminderItem } from '@/types/item';
 
+export function isInDigestQueue(item: ReminderItem): boolean {
+  return item.status === 'active' && item.reminderMode === 'digest';
+}
+
 export function isDueForDigest(item: ReminderItem, instant: string): boolean {
-  return (
-    item.status === 'active' &&
-    item.reminderMode === 'digest' &&
-    item.dueAt !== null &&
-    item.dueAt <= instant
-  );
+  return isInDigestQueue(item) && item.dueAt !== null && item.dueAt <= instant;
 }
 
 /** True from an item's surfacing until an action or the next run, as both move its `dueAt`. */

@@ -1,13 +1,14 @@
 import { REVIEW_ROUND_SIZE } from '@/constants/limits';
 import type { DigestRun } from '@/types/digest-run';
 import type { ReminderItem } from '@/types/item';
-import { selectFirst } from '@/utils/collections';
+import { insertSorted, selectFirst } from '@/utils/collections';
 
 import {
   compareByAge,
   compareByDigestOrder,
   isAwaitingAction,
   isDueForDigest,
+  isInDigestQueue,
 } from './digest-rules';
 import { type DigestSchedule, getDueFields, getInitialDueAt } from './digest-times';
 import { applyQuietHours } from './quiet-hours';
@@ -36,10 +37,21 @@ export function processElapsedEvents(state: ReminderState, now: Date): ReplayRes
   const runs: DigestRun[] = [];
   let { lastDigestDate } = state;
   const timerItems = items.filter(hasTimer);
-  let surfacedItems = items.filter((item) => state.surfacedItemIds.includes(item.id));
+  let surfacedItems = items.filter(
+    (item) => state.surfacedItemIds.includes(item.id) && isAwaitingAction(item),
+  );
+  /** The other active digest items, in digest order. */
+  const queue = items
+    .filter((item) => isInDigestQueue(item) && !surfacedItems.includes(item))
+    .sort(compareByDigestOrder);
 
   function updateItem(item: ReminderItem, patch: Partial<ReminderItem>): void {
     changedItems.add(Object.assign(item, patch));
+  }
+
+  function requeueItem(item: ReminderItem, patch: Partial<ReminderItem>): void {
+    updateItem(item, patch);
+    if (isInDigestQueue(item)) insertSorted(queue, item, compareByDigestOrder);
   }
 
   // Timers do not affect each other, so only their order relative to the runs matters.
@@ -48,18 +60,20 @@ export function processElapsedEvents(state: ReminderState, now: Date): ReplayRes
     for (const item of timerItems) {
       if (!hasTimer(item) || item.dueAt === null || item.dueAt > untilInstant) continue;
       const patch = getTimerPatch(item, new Date(item.dueAt), until, { settings, lastDigestDate });
-      if (patch) updateItem(item, patch);
+      if (patch) requeueItem(item, patch);
     }
   }
 
   function processDigest(slot: RunSlot): void {
     const dueFields = getDueFields(slot.runAt);
-    for (const item of surfacedItems.filter(isAwaitingAction)) {
-      updateItem(item, { ignoredCount: item.ignoredCount + 1, ...dueFields });
+    for (const item of surfacedItems) {
+      requeueItem(item, { ignoredCount: item.ignoredCount + 1, ...dueFields });
     }
     const runAt = slot.runAt.toISOString();
-    const dueItems = items.filter((item) => isDueForDigest(item, runAt));
-    surfacedItems = selectFirst(dueItems, settings.digestMax, compareByDigestOrder);
+    surfacedItems = queue
+      .slice(0, settings.digestMax)
+      .filter((item) => isDueForDigest(item, runAt));
+    queue.splice(0, surfacedItems.length);
     for (const item of surfacedItems) {
       updateItem(item, { lastSurfacedAt: runAt, reminderElapsedAt: null });
     }
