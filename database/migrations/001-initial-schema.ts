@@ -81,9 +81,11 @@ CREATE TRIGGER count_status_change AFTER UPDATE OF status, deletedAt ON items
 WHEN (OLD.status = 'active' AND OLD.deletedAt IS NULL)
   <> (NEW.status = 'active' AND NEW.deletedAt IS NULL)
 BEGIN
-  UPDATE tags
-  SET activeCount = activeCount + iif(NEW.status = 'active' AND NEW.deletedAt IS NULL, 1, -1)
-  WHERE id IN (SELECT tagId FROM item_tags WHERE itemRowId = NEW.rowId);
+  -- Always an update. UPDATE with a subquery would build a temporary table for every item.
+  INSERT INTO tags (id, name, activeCount)
+  SELECT tagId, '', iif(NEW.status = 'active' AND NEW.deletedAt IS NULL, 1, -1)
+  FROM item_tags WHERE itemRowId = NEW.rowId
+  ON CONFLICT (id) DO UPDATE SET activeCount = activeCount + excluded.activeCount;
 END;
 `;
 
