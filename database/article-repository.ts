@@ -9,17 +9,16 @@ import { getFirst } from './statements';
 
 const ARTICLES_PER_STATEMENT = 100;
 
-const ARTICLE_COLUMNS = [
-  'itemId',
+export const ARTICLE_DETAIL_COLUMNS = [
   'wordCount',
   'fetchedAt',
   'byline',
   'language',
   'direction',
   'readingBlockIndex',
-  'text',
-  'blocks',
 ] as const satisfies (keyof Article)[];
+
+const ARTICLE_COLUMNS = ['itemId', ...ARTICLE_DETAIL_COLUMNS, 'text', 'blocks'] as const;
 
 /** Inserts or replaces `articles`, indexes them for search and queues their images. */
 export async function saveArticles(

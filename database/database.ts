@@ -48,7 +48,13 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>) {
     return result;
   }
 
+  /** Resolves once the database is open and every earlier task has finished. */
+  function waitUntilReady(): Promise<void> {
+    return runQuery(async () => undefined);
+  }
+
   return {
+    waitUntilReady,
     runQuery,
     runTransaction,
     runSilentTransaction,

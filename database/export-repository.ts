@@ -2,6 +2,7 @@ import type { DigestRun } from '@/types/digest-run';
 import type { Item } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
 
+import { ARTICLE_DETAIL_COLUMNS } from './article-repository';
 import { DIGEST_RUN_JSON } from './digest-run-repository';
 import { ITEM_JSON } from './item-columns';
 import { getJsonRows, JSON_LIST, listJsonFields } from './statements';
@@ -16,15 +17,7 @@ const PREVIEW_JSON = `SELECT json_object(${listJsonFields('previews', PREVIEW_CO
   FROM previews WHERE itemId = items.id`;
 
 // The blocks hold the text. Its plain copy would double the file, so a restore rebuilds that.
-const ARTICLE_COLUMNS = [
-  'wordCount',
-  'fetchedAt',
-  'byline',
-  'language',
-  'direction',
-  'readingBlockIndex',
-];
-const ARTICLE_JSON = `json_object(${listJsonFields('readable_texts', ARTICLE_COLUMNS)})`;
+const ARTICLE_JSON = `json_object(${listJsonFields('readable_texts', ARTICLE_DETAIL_COLUMNS)})`;
 
 const HIGHLIGHT_COLUMNS = ['id', 'blockIndex', 'startOffset', 'endOffset', 'text', 'createdAt'];
 const HIGHLIGHTS_JSON = `SELECT json_group_array(

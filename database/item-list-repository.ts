@@ -37,7 +37,7 @@ export async function getItemPage(
   cursor: ItemListCursor | null,
 ): Promise<ItemPage> {
   const { column, direction } = getListOrder(query);
-  const { clause, parameters } = getListSource(query, await isRareTagList(sql, query));
+  const { clause, parameters } = await getListSource(sql, query);
   const cursorClause = `AND (${column}, rowId) ${direction === 'ASC' ? '>' : '<'} (?, ?)`;
   const rows = await sql.getAll<ItemListCursor & { id: string }>(
     `SELECT id, rowId, ${column} AS sortKey ${clause} ${cursor ? cursorClause : ''}
@@ -52,23 +52,23 @@ export async function getItemPage(
   };
 }
 
-export function getListItemIds(sql: SqlConnection, query: ItemListQuery): Promise<string[]> {
-  const { clause, parameters } = getListSource(query);
+export async function getListItemIds(sql: SqlConnection, query: ItemListQuery): Promise<string[]> {
+  const { clause, parameters } = await getListSource(sql, query);
   return getColumn(sql, `SELECT id ${clause}`, parameters);
 }
 
-export function countListItems(sql: SqlConnection, query: ItemListQuery): Promise<number> {
-  const { clause, parameters } = getListSource(query);
+export async function countListItems(sql: SqlConnection, query: ItemListQuery): Promise<number> {
+  const { clause, parameters } = await getListSource(sql, query);
   return getValue(sql, `SELECT count(*) ${clause}`, parameters);
 }
 
 /** Counts the items with `startAt` <= archivedAt < `endAt`. */
-export function countArchivedItems(
+export async function countArchivedItems(
   sql: SqlConnection,
   startAt: string,
   endAt: string,
 ): Promise<number> {
-  const { clause } = getListSource({ list: 'archive' });
+  const { clause } = await getListSource(sql, { list: 'archive' });
   return getValue(sql, `SELECT count(*) ${clause} AND archivedAt >= ? AND archivedAt < ?`, [
     startAt,
     endAt,
@@ -98,7 +98,8 @@ async function isRareTagList(sql: SqlConnection, query: ItemListQuery): Promise<
   return (await getValue<number>(sql, statement, [query.scope.tagId])) === 1;
 }
 
-function getListSource(query: ItemListQuery, isRareTag = false): Condition {
+async function getListSource(sql: SqlConnection, query: ItemListQuery): Promise<Condition> {
+  const isRareTag = await isRareTagList(sql, query);
   const access = isRareTag ? 'NOT INDEXED' : `INDEXED BY ${getListOrder(query).index}`;
   const source = `FROM items ${access} WHERE`;
   switch (query.list) {

@@ -20,7 +20,7 @@ export function createLifecycleService(
 ) {
   /** Opens the database and processes elapsed events: all that the first screen waits for. */
   async function openLibrary(): Promise<void> {
-    await database.runQuery(async () => undefined);
+    await database.waitUntilReady();
     // A full disk must not lock the user out of reading; the first sync retries.
     await database.runTransaction((sql) => applyElapsedEvents(sql, clock)).catch(logError);
   }
@@ -33,7 +33,7 @@ export function createLifecycleService(
   async function handleForeground(): Promise<void> {
     if (clock.isTimeZoneStale()) {
       // Hermes keeps its first time zone until a reload. Queued writes, such as drafts, go first.
-      await database.runQuery(async () => undefined);
+      await database.waitUntilReady();
       await appLifecycle.reloadApp();
       return;
     }
