@@ -2,8 +2,8 @@ import type { Item, ReminderItem } from '@/types/item';
 
 import { listJsonFields } from './statements';
 
-export const REPLAYED_COLUMNS = [
-  'status',
+/** With `status`, the columns that replay writes. */
+export const SCHEDULE_COLUMNS = [
   'reminderMode',
   'dueAt',
   'dueLocalDate',
@@ -12,7 +12,7 @@ export const REPLAYED_COLUMNS = [
   'lastSurfacedAt',
 ] as const satisfies (keyof ReminderItem)[];
 
-const REMINDER_COLUMNS = ['id', ...REPLAYED_COLUMNS, 'lastActedAt', 'createdAt'] as const;
+const REMINDER_COLUMNS = ['id', 'status', ...SCHEDULE_COLUMNS, 'lastActedAt', 'createdAt'] as const;
 
 const PLAIN_COLUMNS = [
   ...REMINDER_COLUMNS,

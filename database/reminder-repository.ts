@@ -1,12 +1,10 @@
 import type { Item, ReminderItem } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
 
-import { REMINDER_ITEM_JSON, REPLAYED_COLUMNS } from './item-columns';
+import { REMINDER_ITEM_JSON, SCHEDULE_COLUMNS } from './item-columns';
 import { getColumn, getJsonRows, getValue, JSON_LIST, updateRows } from './statements';
 
 export type CustomReminder = Pick<Item, 'id' | 'title' | 'note'> & { dueAt: string };
-
-type ReplayedColumn = (typeof REPLAYED_COLUMNS)[number];
 
 // Each source repeats the condition of its partial index, as SQLite requires.
 const DIGEST_QUEUE = `items INDEXED BY items_by_digest_order
@@ -29,31 +27,28 @@ export async function updateReminderItems(
   previousItems: readonly ReminderItem[],
   changedItems: readonly ReminderItem[],
 ): Promise<void> {
-  const previousById = new Map(previousItems.map((item) => [item.id, item]));
-  // Assigning a column rewrites its indexes even if the value is the same, so items are grouped by
-  // the columns that changed.
-  const groups = new Map<string, { columns: ReplayedColumn[]; items: ReminderItem[] }>();
-  for (const item of changedItems) {
-    const previousItem = previousById.get(item.id);
-    const columns = REPLAYED_COLUMNS.filter((column) => item[column] !== previousItem?.[column]);
-    const group = groups.get(columns.join()) ?? { columns, items: [] };
-    group.items.push(item);
-    groups.set(columns.join(), group);
-  }
-  for (const { columns, items } of groups.values()) {
-    if (columns.length > 0) await updateRows(sql, 'items', columns, items);
-  }
+  const previousStatuses = new Map(previousItems.map(({ id, status }) => [id, status]));
+  const hasNewStatus = ({ id, status }: ReminderItem) => status !== previousStatuses.get(id);
+  // Assigning `status` rewrites the list indexes even if its value is the same.
+  await updateRows(
+    sql,
+    'items',
+    ['status', ...SCHEDULE_COLUMNS],
+    changedItems.filter(hasNewStatus),
+  );
+  const rescheduledItems = changedItems.filter((item) => !hasNewStatus(item));
+  await updateRows(sql, 'items', SCHEDULE_COLUMNS, rescheduledItems);
 }
 
 /** Returns the first `limit` active digest items that are due by `until`, in digest order. */
-export function getDigestQueueIds(
+export function getDigestQueueItems(
   sql: SqlConnection,
   until: string,
   limit: number,
-): Promise<string[]> {
-  return getColumn(
+): Promise<ReminderItem[]> {
+  return getJsonRows(
     sql,
-    `SELECT id FROM ${DIGEST_QUEUE} AND dueAt <= ?
+    `SELECT ${REMINDER_ITEM_JSON} FROM ${DIGEST_QUEUE} AND dueAt <= ?
      ORDER BY dueAt, lastSurfacedAt, createdAt, id LIMIT ?`,
     [until, limit],
   );
@@ -64,16 +59,16 @@ export function countDigestQueue(sql: SqlConnection, until: string): Promise<num
 }
 
 /** Returns, for each mode, the first `limit` snoozed or custom items that are due by `until`. */
-export function getTimerItemIds(
+export function getTimerItems(
   sql: SqlConnection,
   until: string,
   limit: number,
-): Promise<string[]> {
+): Promise<ReminderItem[]> {
   const selections = ['digest', 'custom'].map(
-    (mode) => `SELECT * FROM (SELECT id FROM ${TIMERS}
+    (mode) => `SELECT * FROM (SELECT ${REMINDER_ITEM_JSON} FROM ${TIMERS}
       AND reminderMode = '${mode}' AND dueAt <= ?1 ORDER BY dueAt LIMIT ?2)`,
   );
-  return getColumn(sql, selections.join(' UNION ALL '), [until, limit]);
+  return getJsonRows(sql, selections.join(' UNION ALL '), [until, limit]);
 }
 
 export function getNextTimerDueAt(sql: SqlConnection, after: string): Promise<string | null> {

@@ -35,19 +35,3 @@ export function insertSorted<Value>(
   }
   sortedValues.splice(low, 0, value);
 }
-
-/** Returns the first `count` values in the order of `compare`, without sorting them all. */
-export function selectFirst<Value>(
-  values: readonly Value[],
-  count: number,
-  compare: (a: Value, b: Value) => number,
-): Value[] {
-  const selection: Value[] = [];
-  for (const value of values) {
-    const lastValue = selection[count - 1];
-    if (lastValue !== undefined && compare(lastValue, value) <= 0) continue;
-    insertSorted(selection, value, compare);
-    selection.length = Math.min(selection.length, count);
-  }
-  return selection;
-}

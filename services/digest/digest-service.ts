@@ -8,7 +8,7 @@ import { getItemSummaries } from '@/database/item-repository';
 import {
   countDigestQueue,
   getCustomReminders,
-  getDigestQueueIds,
+  getDigestQueueItems,
   getElapsedReminderIds,
 } from '@/database/reminder-repository';
 import { countReviewItems } from '@/database/review-repository';
@@ -87,7 +87,8 @@ async function getRunItems(sql: SqlConnection, run: DigestRun) {
 }
 
 async function getDueItems(sql: SqlConnection, now: Date) {
-  const dueIds = await getDigestQueueIds(sql, now.toISOString(), MAX_DIGEST_SIZE);
+  const queueItems = await getDigestQueueItems(sql, now.toISOString(), MAX_DIGEST_SIZE);
+  const dueIds = queueItems.map((item) => item.id);
   const dueItems = await getItemSummaries(sql, dueIds);
   return {
     pendingItems: dueItems.filter((item) => item.reminderElapsedAt === null),

@@ -1,11 +1,12 @@
 import { REVIEW_ROUND_SIZE } from '@/constants/limits';
 import { getLatestRun } from '@/database/digest-run-repository';
 import {
-  getDigestQueueIds,
+  getDigestQueueItems,
   getReminderItems,
-  getTimerItemIds,
+  getTimerItems,
 } from '@/database/reminder-repository';
 import { getReviewCandidateIds } from '@/database/review-repository';
+import type { ReminderItem } from '@/types/item';
 import type { SqlConnection } from '@/types/sql';
 
 import type { ReminderState } from './process-elapsed-events';
@@ -19,13 +20,12 @@ export async function loadReplayState(
   until: Date,
 ): Promise<ReminderState> {
   const slots = listRunSlots(cursor, until);
-  const timerIds = await getTimerItemIds(sql, until.toISOString(), Number.MAX_SAFE_INTEGER);
-  if (slots.length === 0) {
-    return { ...cursor, slots, items: await getReminderItems(sql, timerIds), surfacedItemIds: [] };
-  }
-  const reviewIds = await getReviewCandidateIds(sql, getReviewCriteria(until), REVIEW_ROUND_SIZE);
+  const timerItems = await getTimerItems(sql, until.toISOString(), Number.MAX_SAFE_INTEGER);
+  if (slots.length === 0) return { ...cursor, slots, items: timerItems, surfacedItemIds: [] };
+
+  const reviewItems = await loadReviewCandidates(sql, until, REVIEW_ROUND_SIZE);
   const queueLimit = countDigests(slots) * cursor.settings.digestMax;
-  const queue = await loadQueue(sql, until, queueLimit, [...timerIds, ...reviewIds]);
+  const queue = await loadQueue(sql, until, queueLimit, [...timerItems, ...reviewItems]);
   return { ...cursor, slots, ...queue };
 }
 
@@ -40,8 +40,7 @@ export async function loadProjectionState(
   until: Date,
 ): Promise<ReminderState> {
   const slots = listRunSlots(cursor, until);
-  const reviewIds = await getReviewCandidateIds(sql, getReviewCriteria(until), 1);
-  const reviewItems = await getReminderItems(sql, reviewIds);
+  const reviewItems = await loadReviewCandidates(sql, until, 1);
   const lastUncertainIndex = slots.findLastIndex(
     ({ kind, runAt }) =>
       kind === 'weekly' &&
@@ -49,22 +48,32 @@ export async function loadProjectionState(
   );
   const digestCount = Math.max(1, countDigests(slots.slice(0, lastUncertainIndex + 1)));
   const limit = digestCount * cursor.settings.digestMax;
-  const timerIds = await getTimerItemIds(sql, until.toISOString(), limit);
-  return { ...cursor, slots, ...(await loadQueue(sql, until, limit, [...timerIds, ...reviewIds])) };
+  const timerItems = await getTimerItems(sql, until.toISOString(), limit);
+  const queue = await loadQueue(sql, until, limit, [...timerItems, ...reviewItems]);
+  return { ...cursor, slots, ...queue };
 }
 
 function countDigests(slots: RunSlot[]): number {
   return slots.filter((slot) => slot.kind === 'daily').length;
 }
 
-/** Loads the latest run's items, the `limit` items that follow them, and `otherIds`. */
-async function loadQueue(sql: SqlConnection, until: Date, limit: number, otherIds: string[]) {
+async function loadReviewCandidates(sql: SqlConnection, until: Date, limit: number) {
+  return getReminderItems(sql, await getReviewCandidateIds(sql, getReviewCriteria(until), limit));
+}
+
+/** Returns the latest run's items, the `limit` items that follow them and `otherItems`, once each. */
+async function loadQueue(
+  sql: SqlConnection,
+  until: Date,
+  limit: number,
+  otherItems: ReminderItem[],
+) {
   const surfacedItemIds = (await getLatestRun(sql, 'daily'))?.itemIds ?? [];
-  const queueIds = await getDigestQueueIds(
-    sql,
-    until.toISOString(),
-    limit + surfacedItemIds.length,
-  );
-  const items = await getReminderItems(sql, [...surfacedItemIds, ...queueIds, ...otherIds]);
-  return { items, surfacedItemIds };
+  const items = [
+    ...(await getReminderItems(sql, surfacedItemIds)),
+    ...(await getDigestQueueItems(sql, until.toISOString(), limit + surfacedItemIds.length)),
+    ...otherItems,
+  ];
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  return { items: [...itemsById.values()], surfacedItemIds };
 }

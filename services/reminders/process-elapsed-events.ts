@@ -1,7 +1,7 @@
 import { REVIEW_ROUND_SIZE } from '@/constants/limits';
 import type { DigestRun } from '@/types/digest-run';
 import type { ReminderItem } from '@/types/item';
-import { insertSorted, selectFirst } from '@/utils/collections';
+import { insertSorted } from '@/utils/collections';
 
 import {
   compareByAge,
@@ -32,7 +32,7 @@ export interface ReplayResult {
 /** Processes the runs of `state`, and every snooze expiry and reminder up to `now`, in order. */
 export function processElapsedEvents(state: ReminderState, now: Date): ReplayResult {
   const { settings } = state;
-  const items = state.items.map((item) => ({ ...item }));
+  const items = state.items.map((item) => ({ ...item })).sort(compareByAge);
   const changedItems = new Set<ReminderItem>();
   const runs: DigestRun[] = [];
   let { lastDigestDate } = state;
@@ -84,8 +84,7 @@ export function processElapsedEvents(state: ReminderState, now: Date): ReplayRes
   function processReview(slot: RunSlot): void {
     const criteria = getReviewCriteria(slot.runAt);
     const dueItems = items.filter((item) => isDueForReview(item, criteria));
-    const reviewItems = selectFirst(dueItems, REVIEW_ROUND_SIZE, compareByAge);
-    if (reviewItems.length > 0) runs.push(buildRun(slot, reviewItems));
+    if (dueItems.length > 0) runs.push(buildRun(slot, dueItems.slice(0, REVIEW_ROUND_SIZE)));
   }
 
   for (const slot of state.slots) {
