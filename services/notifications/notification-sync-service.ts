@@ -13,8 +13,9 @@ import { addCalendarDays, getLocalDate, getLocalInstant } from '@/utils/local-ti
 import { applyElapsedEvents, type CurrentSchedule } from '../reminders/apply-elapsed-events';
 import { loadProjectionState } from '../reminders/load-reminder-state';
 import { applyQuietHours } from '../reminders/quiet-hours';
-import { listRunSlots } from '../reminders/run-slots';
+import { getRunId, listRunSlots } from '../reminders/run-slots';
 import type { ServiceContext } from '../service-context';
+import { getItemNotificationId } from './notification-ids';
 import { createNotificationWriter } from './notification-writer';
 import { getPlanningHorizon, planNotifications } from './plan-notifications';
 
@@ -33,21 +34,19 @@ export function createNotificationSyncService(context: ServiceContext) {
     return {
       hasChanges: schedule.hasChanges,
       notifications: planNotifications(state, reminders, schedule.now, notifier.pendingLimit),
-      elapsedItemIds: new Set(await getElapsedReminderIds(sql)),
+      elapsedIds: await getElapsedNotificationIds(sql, schedule),
       nextEventTime: await getNextEventTime(sql, schedule),
     };
   }
 
   /** Processes elapsed events and schedules ahead. Never rejects: the next call repairs. */
   const syncNotifications = coalesceCalls(async () => {
-    // Local times would be computed in the previous zone until the app has reloaded.
-    if (clock.isTimeZoneStale()) return;
     try {
       const plan = await database.runSilentTransaction(loadPlan);
       if (plan.hasChanges) database.emitChange();
       cancelTimer?.();
       cancelTimer = clock.setTimer(plan.nextEventTime, database.emitChange);
-      await writer.writePlan(plan.notifications, plan.elapsedItemIds);
+      await writer.writePlan(plan.notifications, plan.elapsedIds);
     } catch (error) {
       logError(error);
     }
@@ -60,6 +59,17 @@ export function createNotificationSyncService(context: ServiceContext) {
   }
 
   return { syncNotifications, rebuildNotifications };
+}
+
+/** Returns the notification ids of the latest digest and review, and of "Back now" items. */
+async function getElapsedNotificationIds(
+  sql: SqlConnection,
+  { lastDigestDate, lastReviewDate }: CurrentSchedule,
+): Promise<Set<string>> {
+  const ids = new Set((await getElapsedReminderIds(sql)).map(getItemNotificationId));
+  if (lastDigestDate) ids.add(getRunId('daily', lastDigestDate));
+  if (lastReviewDate) ids.add(getRunId('weekly', lastReviewDate));
+  return ids;
 }
 
 /** Returns when the open app must next refresh. At midnight the relative dates change. */

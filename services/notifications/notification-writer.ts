@@ -4,7 +4,6 @@ import { max } from 'date-fns/max';
 import type { PlannedNotification } from '@/types/notifier';
 
 import type { ServiceContext } from '../service-context';
-import { getNotifiedItemId } from './notification-ids';
 
 /** iOS rejects a time that has passed when the request reaches it. */
 const MIN_LEAD_TIME_SECONDS = 5;
@@ -14,27 +13,29 @@ export function createNotificationWriter({ notifier, clock, logError }: ServiceC
   /** The content that this process scheduled, by notification id. */
   let scheduledContent = new Map<string, string>();
 
-  /** @param elapsedItemIds The items whose reminder has elapsed and still awaits an action. */
+  /** @param elapsedIds The notifications that are due and still lead to something current. */
   async function writePlan(
     plan: PlannedNotification[],
-    elapsedItemIds: ReadonlySet<string>,
+    elapsedIds: ReadonlySet<string>,
   ): Promise<void> {
-    function isObsolete(notificationId: string): boolean {
-      const itemId = getNotifiedItemId(notificationId);
-      return itemId !== null && !elapsedItemIds.has(itemId);
-    }
-
     const pending = await notifier.getPending();
     const plannedIds = new Set(plan.map(({ id }) => id));
     for (const { id, fireAt } of pending) {
-      // Android can deliver an inexact alarm an hour late; cancelling it would lose the reminder.
-      const isAwaitingDelivery = fireAt <= clock.getNow() && !isObsolete(id);
+      // Delivery can lag by the lead time, and by an hour for an inexact Android alarm.
+      const isAwaitingDelivery = elapsedIds.has(id) && fireAt <= getEarliestFireTime();
       if (!plannedIds.has(id) && !isAwaitingDelivery) await notifier.cancel(id).catch(logError);
     }
     await scheduleChanged(plan, new Set(pending.map(({ id }) => id)));
     for (const id of await notifier.getDeliveredIds()) {
-      if (isObsolete(id)) await notifier.dismiss(id);
+      const hasFiredSincePlanning = plan.some(
+        (entry) => entry.id === id && entry.fireAt <= clock.getNow(),
+      );
+      if (!elapsedIds.has(id) && !hasFiredSincePlanning) await notifier.dismiss(id);
     }
+  }
+
+  function getEarliestFireTime(): Date {
+    return addSeconds(clock.getNow(), MIN_LEAD_TIME_SECONDS);
   }
 
   async function scheduleChanged(plan: PlannedNotification[], pendingIds: Set<string>) {
@@ -46,8 +47,7 @@ export function createNotificationWriter({ notifier, clock, logError }: ServiceC
       const content = JSON.stringify(notification);
       try {
         if (!pendingIds.has(id) || previousContent.get(id) !== content) {
-          const earliestTime = addSeconds(clock.getNow(), MIN_LEAD_TIME_SECONDS);
-          const fireAt = max([notification.fireAt, earliestTime]);
+          const fireAt = max([notification.fireAt, getEarliestFireTime()]);
           if ((await notifier.schedule(id, fireAt, title, body, route, kind)) === 'denied') return;
         }
         currentContent.set(id, content);

@@ -13,7 +13,7 @@ import {
 import { type DigestSchedule, getDueFields, getInitialDueAt } from './digest-times';
 import { applyQuietHours } from './quiet-hours';
 import { getReviewCriteria, isDueForReview } from './review-rules';
-import type { RunSlot } from './run-slots';
+import { getRunId, type RunSlot } from './run-slots';
 
 export interface ReminderState extends DigestSchedule {
   /** The unprocessed digests and reviews, in time order. */
@@ -121,7 +121,7 @@ function getTimerPatch(
 
 function buildRun({ kind, localDate, runAt }: RunSlot, items: ReminderItem[]): DigestRun {
   return {
-    id: `${kind}:${localDate}`,
+    id: getRunId(kind, localDate),
     kind,
     localDate,
     runAt: runAt.toISOString(),

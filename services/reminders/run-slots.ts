@@ -18,6 +18,11 @@ export interface RunSlot {
   runAt: Date;
 }
 
+/** Also the id of the run's notification. */
+export function getRunId(kind: RunKind, localDate: string): string {
+  return `${kind}:${localDate}`;
+}
+
 /** Returns the unprocessed digests and reviews up to `until`. On a tie the digest is first. */
 export function listRunSlots(cursor: ReplayCursor, until: Date): RunSlot[] {
   return [...listDigestSlots(cursor, until), ...listReviewSlots(cursor, until)].sort(

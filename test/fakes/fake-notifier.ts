@@ -14,6 +14,7 @@ const IOS_PENDING_LIMIT = 60;
 export function createFakeNotifier(clock: Clock, pendingLimit = IOS_PENDING_LIMIT) {
   const pending = new Map<string, PlannedNotification>();
   const delivered = new Map<string, PlannedNotification>();
+  const deliveryLog: PlannedNotification[] = [];
   const responses = createBufferedEvents<NotificationResponse>();
   let permission: NotificationPermission = { isGranted: true, canAskAgain: true };
   let isPromptAccepted = true;
@@ -22,7 +23,9 @@ export function createFakeNotifier(clock: Clock, pendingLimit = IOS_PENDING_LIMI
     for (const notification of sortByTime(pending)) {
       if (notification.fireAt > clock.getNow()) return;
       pending.delete(notification.id);
-      if (permission.isGranted) delivered.set(notification.id, notification);
+      if (!permission.isGranted) continue;
+      delivered.set(notification.id, notification);
+      deliveryLog.push(notification);
     }
   }
 
@@ -67,6 +70,11 @@ export function createFakeNotifier(clock: Clock, pendingLimit = IOS_PENDING_LIMI
   return Object.assign(notifier, {
     listPending,
     listDelivered,
+    /** Includes notifications that have since been dismissed or replaced. */
+    getDeliveryLog(): PlannedNotification[] {
+      deliverElapsed();
+      return [...deliveryLog];
+    },
     setPermission(state: 'granted' | 'denied' | 'unasked'): void {
       permission = { isGranted: state === 'granted', canAskAgain: state !== 'denied' };
     },

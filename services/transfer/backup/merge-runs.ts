@@ -4,6 +4,7 @@ import type { SqlConnection } from '@/types/sql';
 import { removeDuplicates } from '@/utils/collections';
 import { getLocalDate } from '@/utils/local-time';
 
+import { getRunId } from '../../reminders/run-slots';
 import type { BackupRun } from './backup-schema';
 
 /**
@@ -21,7 +22,7 @@ export async function mergeRuns(
     ({ runAt, localDate }) =>
       new Date(runAt) <= now && (localDate < today || (localDate === today && wasLibraryEmpty)),
   );
-  const recordsById = new Map(pastRecords.map((run) => [`${run.kind}:${run.localDate}`, run]));
+  const recordsById = new Map(pastRecords.map((run) => [getRunId(run.kind, run.localDate), run]));
   const runIds = [...recordsById.keys()];
 
   await deleteEmptyRuns(sql, runIds);

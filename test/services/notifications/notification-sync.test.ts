@@ -118,6 +118,43 @@ it('leaves an alarm alone that the system has not delivered on time', async () =
   expect(cancel).not.toHaveBeenCalled();
 });
 
+it('delivers a reminder that was rescheduled seconds before its time', async () => {
+  const app = createTestApp();
+  await app.saveLink({ reminder: REMINDER });
+  await app.openAppAt('2027-03-01T14:59:58');
+
+  await app.openAppAt('2027-03-01T15:00:00');
+  await app.openAppAt('2027-03-01T15:00:10');
+
+  expect(app.notifier.listDelivered()).toMatchObject([{ kind: 'item' }]);
+});
+
+it('keeps a notification that fires during a sync', async () => {
+  const app = createTestApp();
+  await app.saveLink({ reminder: REMINDER });
+  await app.services.notifications.syncNotifications();
+  const { getDeliveredIds } = app.notifier;
+  jest.spyOn(app.notifier, 'getDeliveredIds').mockImplementation(() => {
+    app.clock.setNow(REMINDER.dueAt);
+    return getDeliveredIds();
+  });
+
+  await app.openAppAt('2027-03-01T14:59:59');
+
+  expect(app.notifier.listDelivered()).toMatchObject([{ kind: 'item' }]);
+});
+
+it('dismisses all but the latest digest and review', async () => {
+  const app = createTestApp();
+  await app.saveLink();
+  await app.services.notifications.syncNotifications();
+
+  await app.openAppAt('2027-03-15T12:00');
+
+  const deliveredIds = app.notifier.listDelivered().map(({ id }) => id);
+  expect(deliveredIds).toEqual(['weekly:2027-03-14', 'daily:2027-03-15']);
+});
+
 it('dismisses the delivered notification of a completed item', async () => {
   const app = createTestApp();
   const itemId = await app.saveLink({ reminder: REMINDER });

@@ -21,6 +21,16 @@ describe('a time zone change', () => {
     expect(app.notifier.listPending()[0]?.fireAt).toEqual(new Date('2027-03-03T15:00Z'));
   });
 
+  it('schedules a new reminder while Date still uses the old zone', async () => {
+    const app = createTestApp();
+    jest.spyOn(app.clock, 'isTimeZoneStale').mockReturnValue(true);
+
+    await app.saveLink({ reminder: { mode: 'custom', dueAt: '2027-03-01T15:00:00.000Z' } });
+    await app.services.notifications.syncNotifications();
+
+    expect(app.notifier.listPending()[0]?.fireAt).toEqual(new Date('2027-03-01T15:00Z'));
+  });
+
   it('reloads the app on foregrounding while Date still uses the old zone', async () => {
     const app = createTestApp();
     const reloadApp = jest.spyOn(app.appLifecycle, 'reloadApp');

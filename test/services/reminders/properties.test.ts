@@ -105,7 +105,7 @@ it('surfaces an item with N due items ahead within N / digestMax + 1 runs', () =
 
 it('delivers at most one digest on a local date', () =>
   assertAfterEachStep(({ notifier }) => {
-    const dates = [...notifier.listDelivered(), ...notifier.listPending()]
+    const dates = [...notifier.getDeliveryLog(), ...notifier.listPending()]
       .filter(({ kind }) => kind === 'digest')
       .map(({ fireAt }) => getLocalDate(fireAt));
 
