@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from './use-services';
 
-/** A round is fixed when it starts, so that its counter and Undo stay meaningful. */
+/** A round is fixed once it has items, so that its counter and Undo stay meaningful. */
 export function useReviewRound(roundIndex: number) {
   const { review } = useServices();
   return useQuery({
     queryKey: ['reviewRound', roundIndex],
     queryFn: review.getNextRound,
-    staleTime: 'static',
+    staleTime: ({ state }) => (state.data?.length ? 'static' : Infinity),
     gcTime: 0,
   });
 }

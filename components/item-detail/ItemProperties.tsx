@@ -39,6 +39,7 @@ export function ItemProperties({ item }: { item: ItemSummary }) {
 
   return (
     <>
+      {item.reminderMode !== 'none' && <PermissionBanner />}
       <ListGroup>
         <ListRow
           icon={REMINDER_ICONS[item.reminderMode]}
@@ -61,7 +62,6 @@ export function ItemProperties({ item }: { item: ItemSummary }) {
           onPress={() => void showOverlay(<EditTagsSheet {...sheetProps} />)}
         />
       </ListGroup>
-      {item.reminderMode !== 'none' && <PermissionBanner />}
     </>
   );
 }

@@ -113,6 +113,14 @@ describe('the weekly review', () => {
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
   });
 
+  it('starts a round when an item qualifies while the empty review is open', async () => {
+    const { app } = await launchWithDigest(1, '/review');
+
+    await runInApp(() => app.clock.setNow(AFTER_TWO_DIGESTS));
+
+    expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+  });
+
   it('opens from its notification', async () => {
     const app = createTestApp();
     await app.saveLink();
