@@ -66,3 +66,6 @@ test.describe(() => {
   test.use({ expectedConsolePattern: /Injected failure/ });
   captureScene('list-error', [breakDatabase, 'Archive']);
 });
+
+// Any file that is not a database fails to open.
+captureScene('library-failed', [], { isInstalled: true, databaseUrl: '/bundle.js' });

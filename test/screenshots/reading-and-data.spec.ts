@@ -1,6 +1,6 @@
 import { chooseFile } from '../e2e/support/actions';
 import { captureScene, fillField, type Step } from './scene';
-import { ESSAY, shareLink } from './steps';
+import { blockDatabase, ESSAY, shareLink } from './steps';
 
 const OPEN_UNREACHABLE_LINK = [shareLink('https://unreachable.example/a'), 'Open app', 'Read'];
 const BOOKMARKS =
@@ -25,6 +25,7 @@ captureScene('reader-not-article', [/^Linen and oak/, 'Read']);
 
 captureScene('export', ['Settings', 'Export']);
 captureScene('import', [], { route: '/import' });
+captureScene('import-progress', [blockDatabase, 'Settings', 'Import', importFile(BOOKMARKS)]);
 captureScene('import-result', [importFile(BOOKMARKS)], { route: '/import' });
 captureScene('import-rejected', [importFile('{"schemaVersion": 1, "it')], { route: '/import' });
 captureScene('delete-all', [
