@@ -20,8 +20,11 @@ export function getHighlights(sql: SqlConnection, itemId: string): Promise<Highl
   ]);
 }
 
-export function insertHighlight(sql: SqlConnection, highlight: Highlight): Promise<void> {
-  return insertRows(sql, 'highlights', HIGHLIGHT_COLUMNS, [highlight]);
+export function insertHighlights(
+  sql: SqlConnection,
+  highlights: readonly Highlight[],
+): Promise<void> {
+  return insertRows(sql, 'highlights', HIGHLIGHT_COLUMNS, highlights);
 }
 
 export function deleteHighlight(sql: SqlConnection, highlightId: string): Promise<void> {

@@ -10,8 +10,9 @@ export function navigateToItem(itemId: string): void {
   router.push({ pathname: '/item/[id]', params: { id: itemId } });
 }
 
-export function navigateToReader(itemId: string): void {
-  router.push({ pathname: '/read/[id]', params: { id: itemId } });
+/** Opens at `highlightId` if it is given, and otherwise at the reading position. */
+export function navigateToReader(itemId: string, highlightId?: string): void {
+  router.push({ pathname: '/read/[id]', params: { id: itemId, highlightId } });
 }
 
 /** Null leads to the items that have no bucket. */

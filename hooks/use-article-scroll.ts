@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { isTextBlock } from '@/services/reader/sentences';
 import type { ArticleBlock, DisplayedArticle, TextRange } from '@/types/article';
+import { clampNumber } from '@/utils/numbers';
 
 import { useReadingPosition } from './use-reading-position';
 import { useServices } from './use-services';
@@ -46,7 +47,7 @@ export function useArticleScroll(article: DisplayedArticle, spokenSentence: Text
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const maxOffset = Math.max(1, contentSize.height - layoutMeasurement.height);
-    setPercentage(Math.round(Math.min(1, Math.max(0, contentOffset.y / maxOffset)) * 100));
+    setPercentage(Math.round(clampNumber(contentOffset.y / maxOffset, 0, 1) * 100));
     setReadingPosition(getCurrentBlockIndex());
     previews.reportUserActivity();
   }

@@ -5,6 +5,7 @@ import type { TagChanges } from '@/services/items/item-service';
 import type { Item, ReminderChoice, SnoozeChoice } from '@/types/item';
 import { formatCount } from '@/utils/text';
 
+import { openInBrowser } from './open-in-browser';
 import { runAction, runUndoableAction } from './run-action';
 import { showSnackbar } from './stores/snackbar-store';
 import { useServices } from './use-services';
@@ -24,10 +25,7 @@ function createItemActions({ items, purge, device }: Services) {
   async function openLink(item: Pick<Item, 'id' | 'url' | 'status'>): Promise<void> {
     // Recorded first, because the process may not survive the visit to the browser.
     await runAction(() => items.markItemOpened(item.id));
-    const isOpened = await runAction(
-      () => device.linkOpener.openInBrowser(item.url),
-      'No browser could open this link.',
-    );
+    const isOpened = await openInBrowser(device.linkOpener, item.url);
     if (!isOpened || item.status === 'archived') return;
     showSnackbar({
       message: 'Finished with this link?',

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { openInBrowser } from './open-in-browser';
 import { runAction } from './run-action';
 import { useIsOnline } from './use-network-state';
 import { useServices } from './use-services';
@@ -47,10 +48,6 @@ export function useReaderActions() {
   const { previews, device } = useServices();
   return {
     retryFetch: (itemId: string) => void runAction(() => previews.retryPreview(itemId)),
-    openUrl: (url: string) =>
-      void runAction(
-        () => device.linkOpener.openInBrowser(url),
-        'No browser could open this link.',
-      ),
+    openUrl: (url: string) => void openInBrowser(device.linkOpener, url),
   };
 }

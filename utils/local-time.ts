@@ -1,5 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
+import { padNumber } from './text';
+
 export const DAYS_PER_WEEK = 7;
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -38,8 +40,4 @@ export function getMinuteOfDay(time: string): number {
 export function getTimeOfDay(minuteOfDay: number): string {
   const minute = (minuteOfDay + MINUTES_PER_DAY) % MINUTES_PER_DAY;
   return `${padNumber(Math.floor(minute / 60))}:${padNumber(minute % 60)}`;
-}
-
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
 }

@@ -21,3 +21,8 @@ export function formatNumber(value: number): string {
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** Pads `value` to two digits. */
+export function padNumber(value: string | number): string {
+  return String(value).padStart(2, '0');
+}

@@ -10,6 +10,7 @@ import type { BucketDetails } from '@/services/buckets/bucket-service';
 import type { Bucket } from '@/types/bucket';
 import { formatCount } from '@/utils/text';
 
+import { NO_BUCKET_LABEL } from '../items/item-labels';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { requestConfirmation } from '../ui/ConfirmDialog';
@@ -54,7 +55,7 @@ export function BucketEditorSheet({ bucket, onSaved, onDeleted }: BucketEditorSh
       title: `Delete “${name}”?`,
       description:
         itemCount > 0
-          ? `Its ${formatCount(itemCount, 'item')} will move to “No bucket”.`
+          ? `Its ${formatCount(itemCount, 'item')} will move to “${NO_BUCKET_LABEL}”.`
           : 'It has no items.',
       confirmLabel: 'Delete bucket',
     });

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/spacing';
+import { navigateToReader } from '@/hooks/navigation';
 import { useHighlightActions, useHighlights } from '@/hooks/use-highlights';
-import type { Highlight } from '@/types/article';
 
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
@@ -23,7 +22,7 @@ export function HighlightList({ itemId }: { itemId: string }) {
           <Touchable
             aria-label={highlight.text}
             accessibilityHint="Shows this in Reading mode"
-            onPress={() => navigateToHighlight(highlight)}
+            onPress={() => navigateToReader(itemId, highlight.id)}
             style={styles.quotation}
           >
             <Quotation text={highlight.text} isHighlighted />
@@ -48,10 +47,6 @@ export function HighlightList({ itemId }: { itemId: string }) {
       ))}
     </ListGroup>
   );
-}
-
-function navigateToHighlight({ itemId, id }: Highlight): void {
-  router.push({ pathname: '/read/[id]', params: { id: itemId, highlightId: id } });
 }
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import { createStylesHook } from '@/hooks/use-theme';
 import { getCellText } from '@/services/reader/article-text';
 import type { TableBlock, TableCell } from '@/types/article';
 import type { ItemImage } from '@/types/preview';
+import { clampNumber } from '@/utils/numbers';
 
 import { Text } from '../ui/Text';
 import { Icon } from '../ui/Icon';
@@ -82,7 +83,7 @@ export function TableBlockView({ block: { rows, hasHeader }, images }: TableBloc
 function getColumnLengths(rows: TableCell[][]): number[] {
   return (rows[0] ?? []).map((_, columnIndex) => {
     const lengths = rows.map((cells) => getCellText(cells[columnIndex] ?? '').length);
-    return Math.min(MAX_COLUMN_LENGTH, Math.max(MIN_COLUMN_LENGTH, ...lengths));
+    return clampNumber(Math.max(...lengths), MIN_COLUMN_LENGTH, MAX_COLUMN_LENGTH);
   });
 }
 

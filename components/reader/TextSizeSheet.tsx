@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_READER_FONT_SIZE, MIN_READER_FONT_SIZE } from '@/constants/limits';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/spacing';
 import { useUpdateSettings } from '@/hooks/use-settings';
+import { clampNumber } from '@/utils/numbers';
 
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -17,7 +18,7 @@ export function TextSizeSheet() {
   const updateSettings = useUpdateSettings();
 
   function changeFontSize(change: number): void {
-    const size = Math.min(MAX_READER_FONT_SIZE, Math.max(MIN_READER_FONT_SIZE, fontSize + change));
+    const size = clampNumber(fontSize + change, MIN_READER_FONT_SIZE, MAX_READER_FONT_SIZE);
     void updateSettings({ readerFontSize: size });
   }
 

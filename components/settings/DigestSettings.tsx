@@ -5,6 +5,7 @@ import { SPACING } from '@/constants/spacing';
 import { showOverlay } from '@/hooks/stores/overlay-store';
 import { useSettingsStore } from '@/hooks/stores/settings-store';
 import { useUpdateSettings } from '@/hooks/use-settings';
+import { clampNumber } from '@/utils/numbers';
 
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -69,7 +70,11 @@ function DigestSizeSheet() {
             <Stepper
               label="maximum items"
               valueText={String(digestMax)}
-              onStep={(direction) => update({ digestMax: clampSize(digestMax + direction) })}
+              onStep={(direction) =>
+                update({
+                  digestMax: clampNumber(digestMax + direction, MIN_DIGEST_SIZE, MAX_DIGEST_SIZE),
+                })
+              }
             />
           </Card>
           <ChipRow>
@@ -87,10 +92,6 @@ function DigestSizeSheet() {
       )}
     </SettingSheet>
   );
-}
-
-function clampSize(size: number): number {
-  return Math.min(MAX_DIGEST_SIZE, Math.max(MIN_DIGEST_SIZE, size));
 }
 
 const styles = StyleSheet.create({ card: { alignItems: 'center', padding: SPACING.md } });

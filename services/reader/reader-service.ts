@@ -1,5 +1,5 @@
 import { getArticle, saveReadingPosition } from '@/database/article-repository';
-import { deleteHighlight, getHighlights, insertHighlight } from '@/database/highlight-repository';
+import { deleteHighlight, getHighlights, insertHighlights } from '@/database/highlight-repository';
 import { getStoredImages } from '@/database/image-repository';
 import { getContentStatus } from '@/database/preview-repository';
 import type { Highlight, TextRange } from '@/types/article';
@@ -35,13 +35,14 @@ export function createReaderService(context: ServiceContext, previews: PreviewSe
           text === range.text,
       );
       const createdAt = clock.getNow().toISOString();
-      if (!isStored) await insertHighlight(sql, { ...range, id: generateId(), itemId, createdAt });
+      if (!isStored)
+        await insertHighlights(sql, [{ ...range, id: generateId(), itemId, createdAt }]);
     });
   }
 
   async function removeHighlight(highlight: Highlight): Promise<UndoAction> {
     await database.runTransaction((sql) => deleteHighlight(sql, highlight.id));
-    return () => database.runTransaction((sql) => insertHighlight(sql, highlight));
+    return () => database.runTransaction((sql) => insertHighlights(sql, [highlight]));
   }
 
   return {

@@ -1,6 +1,6 @@
 import { saveArticles } from '@/database/article-repository';
 import { getExportedItemKeys } from '@/database/export-repository';
-import { insertHighlight } from '@/database/highlight-repository';
+import { insertHighlights } from '@/database/highlight-repository';
 import { restorePreviews } from '@/database/import-repository';
 import { getItemSummaries } from '@/database/item-repository';
 import type { ExportFormat, TransferOptions } from '@/types/transfer';
@@ -64,7 +64,9 @@ export function createTransferApp(dependencies = createTestDependencies()) {
         },
       ]);
       const range = { blockIndex: 0, startOffset: 0, endOffset: text.length, text };
-      await insertHighlight(sql, { ...range, id: `highlight-${itemId}`, itemId, createdAt: TIME });
+      await insertHighlights(sql, [
+        { ...range, id: `highlight-${itemId}`, itemId, createdAt: TIME },
+      ]);
     });
   }
 

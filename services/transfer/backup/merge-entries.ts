@@ -1,5 +1,5 @@
 import { saveArticles } from '@/database/article-repository';
-import { insertHighlight } from '@/database/highlight-repository';
+import { insertHighlights } from '@/database/highlight-repository';
 import { getStoredValues, restorePreviews } from '@/database/import-repository';
 import { ITEM_COLUMNS } from '@/database/item-columns';
 import { getItems, insertItems, updateItems } from '@/database/item-repository';
@@ -85,6 +85,6 @@ async function addMissingContent(
 
   await restorePreviews(sql, previews);
   await saveArticles(sql, articles);
-  for (const highlight of highlights) await insertHighlight(sql, highlight);
+  await insertHighlights(sql, highlights);
   return [...previews, ...articles, ...highlights].map(({ itemId }) => itemId);
 }

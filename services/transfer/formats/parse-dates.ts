@@ -1,5 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
+import { padNumber } from '@/utils/text';
+
 const EARLIEST_TIME = Date.UTC(1990, 0, 1);
 /** Allows for a clock or a time zone that is ahead of this device's. */
 const MAX_LEAD_TIME_MS = 24 * 60 * 60 * 1000;
@@ -80,8 +82,4 @@ function buildDate(year = '', month = '', day = '', timeText = ''): Date {
   const hour = meridiem ? (Number(hours) % 12) + (/p/i.test(meridiem) ? 12 : 0) : hours;
   const date = `${year.padStart(4, '20')}-${padNumber(month)}-${padNumber(day)}`;
   return parseISO(`${date}T${padNumber(hour)}:${minutes}${seconds}${utc ? 'Z' : offset}`);
-}
-
-function padNumber(value: string | number): string {
-  return String(value).padStart(2, '0');
 }
