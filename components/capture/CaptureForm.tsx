@@ -39,6 +39,7 @@ export function CaptureForm(props: CaptureFormProps) {
           url={url}
           imageUri={metadata.imageUri}
           isPending={metadata.isLoading}
+          testIdPrefix="draft-preview"
           size={56}
         />
         <View style={styles.previewTexts}>

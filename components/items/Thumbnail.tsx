@@ -20,6 +20,8 @@ interface ThumbnailProps {
   url: string;
   imageUri: string | null;
   isPending: boolean;
+  /** Separates a draft from its saved item, as both are mounted while the capture sheet closes. */
+  testIdPrefix: 'preview' | 'draft-preview';
   /** The height, and the width too unless `isWide`. */
   size?: number;
   isWide?: boolean;
@@ -27,7 +29,7 @@ interface ThumbnailProps {
 
 /** The preview image, a quiet tile while it is pending, or the host's initial. */
 export function Thumbnail(props: ThumbnailProps) {
-  const { url, imageUri, isPending, size = THUMBNAIL_SIZE, isWide } = props;
+  const { url, imageUri, isPending, testIdPrefix, size = THUMBNAIL_SIZE, isWide } = props;
   const colors = useColors();
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const shape = isWide ? { height: size } : [styles.square, { width: size, height: size }];
@@ -35,7 +37,7 @@ export function Thumbnail(props: ThumbnailProps) {
   if (imageUri !== null && imageUri !== failedUri) {
     return (
       <Image
-        testID="preview-image"
+        testID={`${testIdPrefix}-image`}
         accessibilityLabel=""
         source={{ uri: imageUri }}
         recyclingKey={imageUri}
@@ -52,7 +54,7 @@ export function Thumbnail(props: ThumbnailProps) {
   return (
     <View
       aria-hidden
-      testID={isPending ? 'preview-pending' : 'preview-letter'}
+      testID={`${testIdPrefix}-${isPending ? 'pending' : 'letter'}`}
       style={[styles.tile, shape, { backgroundColor: colors[tone.background] }]}
     >
       {isPending ? (
@@ -81,6 +83,7 @@ export function ItemThumbnail(
       url={item.url}
       imageUri={item.imageFileName && fileStorage.getUri('images', item.imageFileName)}
       isPending={item.previewState === 'pending'}
+      testIdPrefix="preview"
       {...shapeProps}
     />
   );
