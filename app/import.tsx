@@ -17,7 +17,7 @@ const STOP_CONFIRMATION = {
   cancelLabel: 'Keep importing',
 };
 
-export default function ImportScreen() {
+export default function ImportRoute() {
   const { state, fileName, startImport, cancelImport } = useImport();
   const isRunning = state.status === 'running';
 

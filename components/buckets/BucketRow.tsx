@@ -31,7 +31,7 @@ export function BucketRow({ bucket, onMove }: BucketRowProps) {
     'Move down': () => onMove(1),
   });
 
-  function liftRow(): void {
+  function handleDragStart(): void {
     playTick();
     startDrag();
   }
@@ -42,7 +42,7 @@ export function BucketRow({ bucket, onMove }: BucketRowProps) {
         <Touchable
           aria-label={`${bucket.name}, ${countLabel}`}
           onPress={() => navigateToBucket(bucket.id)}
-          onLongPress={liftRow}
+          onLongPress={handleDragStart}
           style={styles.summary}
           {...moveActions}
         >
@@ -66,7 +66,7 @@ export function BucketRow({ bucket, onMove }: BucketRowProps) {
         />
         <Touchable
           aria-label={`Reorder ${bucket.name}`}
-          onPressIn={liftRow}
+          onPressIn={handleDragStart}
           style={styles.handle}
           {...moveActions}
         >

@@ -3,7 +3,7 @@ import { useSettingsStore } from '@/hooks/stores/settings-store';
 import { Text } from '../ui/Text';
 import { PermissionBanner } from './PermissionBanner';
 
-/** Says why a time chosen in the sheet would not ring. */
+/** Explains why a time chosen in the sheet would send no notification. */
 export function ReminderNotices() {
   const areRemindersEnabled = useSettingsStore((settings) => settings.customRemindersEnabled);
   return (

@@ -16,7 +16,7 @@ import { ReminderNotices } from './ReminderNotices';
 import { SnoozeSheet } from './SnoozeSheet';
 import { useFinishReminderChange } from './use-finish-reminder-change';
 
-/** A selection is offered Snooze in place of individual reminders, which would all ring at once. */
+/** With `isBulk`, Snooze replaces the individual reminders, which would all fire at once. */
 export function ReminderSheet({ isBulk, ...sheetProps }: ItemSheetProps & { isBulk?: boolean }) {
   const { itemIds, subtitle, onDone } = sheetProps;
   const { close } = useOverlay();

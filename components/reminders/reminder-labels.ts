@@ -3,7 +3,7 @@ import { applyQuietHours } from '@/services/reminders/quiet-hours';
 import type { ActionContext } from '@/services/reminders/reminder-actions';
 import type { DateLabels } from '@/utils/date-labels';
 
-/** Returns when the user will actually hear about a custom reminder set for `dueAt`. */
+/** Returns the time of the notification that a custom reminder at `dueAt` leads to. */
 export function getDeliveryTime(dueAt: Date, context: ActionContext): Date {
   const deliveredAt = applyQuietHours(dueAt, context.settings);
   return context.settings.customRemindersEnabled
